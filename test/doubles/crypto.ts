@@ -1,0 +1,1 @@
+export { randomBytes as getRandomBytes } from 'node:crypto';

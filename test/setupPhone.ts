@@ -1,0 +1,6 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Doubles for other native packages stand in test/doubles/__mocks__, named after the package.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
