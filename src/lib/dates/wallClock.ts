@@ -1,0 +1,46 @@
+import { type Day, dateOf, dayNumberOf, isDay, monthNumberOf, toDay, yearOf } from './days';
+
+/** A time on the wall clock, `09:00`. */
+export type Time = string;
+
+/** `2027-03-01T09:00` on the wall clock wherever the user is, or a bare day for an untimed item. */
+export type PlannedAt = string;
+
+/** One moment everywhere, as an ISO string in UTC. */
+export type Instant = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+export const toTime = (hour: number, minute: number): Time => `${twoDigits(hour)}:${twoDigits(minute)}`;
+
+export const isTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+
+export const toPlannedAt = (day: Day, time?: Time): PlannedAt => (time ? `${day}T${time}` : day);
+
+export const plannedDay = (at: PlannedAt): Day => at.slice(0, 10);
+
+export const plannedTime = (at: PlannedAt): Time | undefined => (at.length > 10 ? at.slice(11) : undefined);
+
+export function isPlannedAt(text: string): boolean {
+  return isDay(plannedDay(text)) && (text.length === 10 || (text[10] === 'T' && isTime(text.slice(11))));
+}
+
+export function localDay(moment: Date): Day {
+  return toDay(dayNumberOf(moment.getFullYear(), moment.getMonth() + 1, moment.getDate()));
+}
+
+export const localTime = (moment: Date): Time => toTime(moment.getHours(), moment.getMinutes());
+
+export const localPlannedAt = (moment: Date): PlannedAt => toPlannedAt(localDay(moment), localTime(moment));
+
+/**
+ * When the wall clock shows this day and time. As ECMAScript defines, a time that a clock change
+ * skips moves forward by the gap, and a time that it repeats is the first of the two.
+ */
+export function momentOf(day: Day, time: Time = '00:00'): Date {
+  const [hour, minute] = [Number(time.slice(0, 2)), Number(time.slice(3, 5))];
+  return new Date(yearOf(day), monthNumberOf(day) - 1, dateOf(day), hour, minute);
+}

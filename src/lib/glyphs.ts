@@ -1,0 +1,21 @@
+/** The pictures that data can ask for by name. `components/ui/glyphs` draws them. */
+export type Glyph =
+  | 'alarm'
+  | 'appointment'
+  | 'bill'
+  | 'cycle'
+  | 'debt'
+  | 'finance'
+  | 'health'
+  | 'medication'
+  | 'note'
+  | 'pet'
+  | 'plant'
+  | 'reminder'
+  | 'service'
+  | 'shopping'
+  | 'specialDay'
+  | 'subscription'
+  | 'transaction'
+  | 'trip'
+  | 'vehicle';

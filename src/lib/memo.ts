@@ -1,0 +1,29 @@
+/** Remembers the last result, and computes again only when one of the `inputs` changes identity. */
+export function memoLast<Args extends unknown[], Result>(
+  compute: (...args: Args) => Result,
+  inputs: (...args: Args) => unknown[] = (...args) => args,
+): (...args: Args) => Result {
+  let last: { inputs: unknown[]; result: Result } | undefined;
+  return (...args) => {
+    const current = inputs(...args);
+    if (!last || current.some((input, i) => input !== last?.inputs[i])) {
+      last = { inputs: current, result: compute(...args) };
+    }
+    return last.result;
+  };
+}
+
+/** Remembers one result for each immutable object, for as long as it lives and `extra` stays the same. */
+export function memoEach<Key extends object, Result, Extra = void>(
+  compute: (key: Key, extra: Extra) => Result,
+): (key: Key, extra: Extra) => Result {
+  const known = new WeakMap<Key, { extra: Extra; result: Result }>();
+  return (key, extra) => {
+    let entry = known.get(key);
+    if (!entry || entry.extra !== extra) {
+      entry = { extra, result: compute(key, extra) };
+      known.set(key, entry);
+    }
+    return entry.result;
+  };
+}

@@ -1,0 +1,4 @@
+import type * as device from './timeZone';
+
+/** Browsers follow the system's zone by themselves. */
+export const adoptNewTimeZone: typeof device.adoptNewTimeZone = () => Promise.resolve();

@@ -1,0 +1,81 @@
+import { boolean, type BooleanSchema, number, type NumberSchema, string, type StringSchema } from 'yup';
+
+import { isDay } from '@/lib/dates/days';
+import { isPlannedAt, isTime, plannedDay } from '@/lib/dates/wallClock';
+
+import { type Problem, problem } from './problems';
+
+// The kinds of value that records hold. Each is required; `.optional()` lifts that.
+
+export const TITLE_LIMIT = 120;
+export const BODY_LIMIT = 20_000;
+export const AMOUNT_LIMIT = 999_999_999_999;
+
+const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+
+/** An emoji is one character, though JavaScript counts it as two. */
+export function characterCount(value: string): number {
+  return value.length - (value.match(/[\uDC00-\uDFFF]/g)?.length ?? 0);
+}
+
+function checked(base: StringSchema<string>, fault: Problem, holds: (value: string) => boolean): typeof base {
+  return base.test(fault.code, fault, (value: string | undefined) => value === undefined || holds(value));
+}
+
+const anyText = (): StringSchema<string> => string().defined(problem('required'));
+
+/** Text that may be empty. */
+export function text(limit: number = TITLE_LIMIT): StringSchema<string> {
+  const fits = (value: string): boolean => value.length <= limit || characterCount(value) <= limit;
+  return checked(anyText(), problem('tooLong', limit), fits);
+}
+
+/** Text that names something, and so cannot be blank. */
+export const title = (): StringSchema<string> =>
+  checked(text(), problem('required'), (value) => value.trim() !== '');
+
+export const id = title;
+
+export const day = (): StringSchema<string> => checked(anyText(), problem('day'), isDay);
+
+export const time = (): StringSchema<string> => checked(anyText(), problem('time'), isTime);
+
+/** The `format` tells a restore which other spellings of a moment it may convert. */
+export const plannedAt = (): StringSchema<string> =>
+  checked(anyText(), problem('day'), isPlannedAt).meta({ format: 'plannedAt' });
+
+export const instant = (): StringSchema<string> =>
+  checked(anyText(), problem('day'), (value) => INSTANT.test(value) && !Number.isNaN(Date.parse(value))).meta(
+    {
+      format: 'instant',
+    },
+  );
+
+/** A day no earlier than the sibling field `startField`. */
+export function endDay(startField: string): StringSchema<string> {
+  return day().test('endBeforeStart', problem('endBeforeStart'), (value: string | undefined, { parent }) => {
+    const start: unknown = parent[startField];
+    return value === undefined || typeof start !== 'string' || value >= plannedDay(start);
+  });
+}
+
+export const flag = (): BooleanSchema<boolean> => boolean().defined(problem('required'));
+
+export function choice<Option extends string>(options: readonly Option[]): StringSchema<Option> {
+  return string<Option>().defined(problem('required')).oneOf(options) as StringSchema<Option>;
+}
+
+export function wholeNumber(min: number, max: number): NumberSchema<number> {
+  return number()
+    .typeError(problem('wholeNumber'))
+    .defined(problem('required'))
+    .integer(problem('wholeNumber'))
+    .min(min, problem('tooSmall', min))
+    .max(max, problem('tooLarge', max));
+}
+
+/** Money in minor units. */
+export const amount = (): NumberSchema<number> => wholeNumber(1, AMOUNT_LIMIT).min(1, problem('positive'));
+
+export const currency = (): StringSchema<string> =>
+  checked(anyText(), problem('currency'), (value) => /^[A-Z]{3}$/.test(value));

@@ -1,0 +1,43 @@
+import { defineMessages, type Language } from '@/lib/i18n/messages';
+
+const problemMessages = defineMessages({
+  en: {
+    required: () => 'This is needed.',
+    invalid: () => 'This value is not possible.',
+    tooLong: (limit: number) => `Use at most ${limit.toLocaleString('en')} characters.`,
+    tooSmall: (limit: number) => `Enter ${limit} or more.`,
+    tooLarge: (limit: number) => `Enter ${limit.toLocaleString('en')} or less.`,
+    wholeNumber: () => 'Enter a whole number.',
+    positive: () => 'Enter an amount above 0.',
+    day: () => 'This is not a real date.',
+    time: () => 'This is not a real time.',
+    currency: () => 'Use a three-letter currency code, such as TRY.',
+    endBeforeStart: () => 'The end date cannot be before the start date.',
+    chooseOne: () => 'Choose at least one.',
+  },
+  tr: {
+    required: () => 'Bu alan boş bırakılamaz.',
+    invalid: () => 'Bu değer geçerli değil.',
+    tooLong: (limit) => `En fazla ${limit.toLocaleString('tr')} karakter olabilir.`,
+    tooSmall: (limit) => `En az ${limit} olmalı.`,
+    tooLarge: (limit) => `En fazla ${limit.toLocaleString('tr')} olabilir.`,
+    wholeNumber: () => 'Bir tam sayı girin.',
+    positive: () => 'Sıfırdan büyük bir tutar girin.',
+    day: () => 'Böyle bir tarih yok.',
+    time: () => 'Böyle bir saat yok.',
+    currency: () => 'TRY gibi üç harfli bir para birimi kodu girin.',
+    endBeforeStart: () => 'Bitiş tarihi başlangıç tarihinden önce olamaz.',
+    chooseOne: () => 'En az birini seçin.',
+  },
+});
+
+/** What a schema reports in place of a sentence, so that forms and restores word it in the user's language. */
+export type Problem = { code: keyof typeof problemMessages.en; limit?: number };
+
+export const problem = (code: Problem['code'], limit?: number): Problem => ({ code, limit });
+
+/** yup words its own checks, such as a wrong type, as English strings. */
+export function describeProblem(reported: Problem | string, language: Language): string {
+  const { code, limit = 0 } = typeof reported === 'string' ? problem('invalid') : reported;
+  return problemMessages[language][code](limit);
+}
