@@ -1,0 +1,45 @@
+import { changedStretch } from '@/lib/changes';
+import type { Day } from '@/lib/dates/days';
+
+import type { Completion } from './completionSchema';
+import type { Occurrence, Outcome, Outcomes } from './plan';
+
+export const NO_OUTCOMES: Outcomes = new Map();
+
+let indexed: readonly Completion[] = [];
+const index = new Map<string, Outcomes>();
+
+function reindex(completions: readonly Completion[]): void {
+  const { removed, added } = changedStretch(indexed, completions);
+  const edited = new Map<string, Map<Day, Outcome>>();
+  const editable = (planId: string): Map<Day, Outcome> => {
+    let outcomes = edited.get(planId);
+    if (!outcomes) {
+      outcomes = new Map(index.get(planId));
+      edited.set(planId, outcomes);
+      index.set(planId, outcomes);
+    }
+    return outcomes;
+  };
+  for (const { reminderId, occurrenceDate } of removed) editable(reminderId).delete(occurrenceDate);
+  for (const completion of added) editable(completion.reminderId).set(completion.occurrenceDate, completion);
+  for (const [planId, outcomes] of edited) if (outcomes.size === 0) index.delete(planId);
+  indexed = completions;
+}
+
+/** One plan's completions. A tick re-indexes that plan alone, so the others keep their identity. */
+export function outcomesOf(completions: readonly Completion[], planId: string): Outcomes {
+  if (completions !== indexed) reindex(completions);
+  return index.get(planId) ?? NO_OUTCOMES;
+}
+
+/** Records how an occurrence was settled or, without an outcome, reopens it. */
+export function withCompletion(
+  completions: readonly Completion[],
+  { plan, day }: Pick<Occurrence, 'day'> & { plan: { id: string } },
+  outcome: Outcome | undefined,
+): Completion[] {
+  const previous = outcomesOf(completions, plan.id).get(day);
+  const others = previous ? completions.filter((completion) => completion !== previous) : completions;
+  return outcome ? [...others, { reminderId: plan.id, occurrenceDate: day, ...outcome }] : [...others];
+}

@@ -1,0 +1,22 @@
+import { defineMessages } from '@/lib/i18n/messages';
+
+export const agendaMessages = defineMessages({
+  en: {
+    done: 'Done',
+    skipped: 'Skipped',
+    missed: 'Missed',
+    moved: 'Moved',
+    overdue: 'Overdue',
+    reopened: 'Open again',
+    missedTimes: (count: number) => `missed ${count} times`,
+  },
+  tr: {
+    done: 'Tamamlandı',
+    skipped: 'Atlandı',
+    missed: 'Kaçırıldı',
+    moved: 'Taşındı',
+    overdue: 'Gecikti',
+    reopened: 'Yeniden açıldı',
+    missedTimes: (count) => `${count} kez kaçırıldı`,
+  },
+});

@@ -1,0 +1,80 @@
+import type { Href } from 'expo-router';
+import type { Schema } from 'yup';
+
+import type { Day } from '@/lib/dates/days';
+import type { Glyph } from '@/lib/glyphs';
+import type { Locale } from '@/lib/i18n/locale';
+import type { Localized } from '@/lib/i18n/messages';
+
+import type { Completion } from './agenda/completionSchema';
+import type { Occurrence, Outcome, Plan } from './agenda/plan';
+
+export interface Collection<Item> {
+  /** The plural, as a restore's preview lists it. */
+  label: Localized;
+  /** A function, so that launch loads no schema. */
+  schema(): Schema<Item>;
+  /** What no two records may share. */
+  keyOf(item: Item): string;
+  /** Deleting the record whose id stands in `field` deletes this one. */
+  parent?: { collection: string; field: string };
+}
+
+export type Collections = Record<string, Collection<object>>;
+
+export type RecordsOf<Defined> = {
+  readonly [Name in keyof Defined]: Defined[Name] extends Collection<infer Item> ? readonly Item[] : never;
+};
+
+export interface ModuleContext {
+  today: Day;
+  locale: Locale;
+  /** The default currency. */
+  currency: string;
+}
+
+export interface SearchEntry {
+  id: string;
+  glyph: Glyph;
+  title: string;
+  text?: string;
+  href: Href;
+}
+
+export interface Tile {
+  figure: string;
+  /** What the figure counts. */
+  caption: string;
+}
+
+/** All that the rest of the app knows of a module. Its functions are pure, and see only its own records. */
+export interface Module<Own = Collections, Data = RecordsOf<Own> & { completions: readonly Completion[] }> {
+  /** Also the test id of its tile. */
+  name: string;
+  title: Localized;
+  glyph: Glyph;
+  href: Href;
+  collections: Own;
+  /** What the dashboard's "+" offers. */
+  creatable: readonly { label: Localized; glyph: Glyph; href: Href }[];
+  /** Puts the module on the Modules tab. */
+  tile?(data: Data, context: ModuleContext): Tile;
+  /** Puts records on the dashboard, the calendar and the alert plan. */
+  plans?(data: Data, context: ModuleContext): readonly Plan[];
+  /** Records a tick, or without an outcome takes it back. By default that is a completion. */
+  settle?(data: Data, occurrence: Occurrence, outcome: Outcome | undefined): Partial<Data>;
+  searchEntries?(data: Data, context: ModuleContext): readonly SearchEntry[];
+  /** Housekeeping, run at launch and each new day. */
+  tidy?(data: Data, now: Date): Partial<Data>;
+}
+
+export function defineCollection<Item extends { id: string }>(
+  definition: Omit<Collection<Item>, 'keyOf'>,
+): Collection<Item> {
+  return { ...definition, keyOf: (item) => item.id };
+}
+
+/** For records that have no id. */
+export const defineLog = <Item>(definition: Collection<Item>): Collection<Item> => definition;
+
+export const defineModule = <Own>(module: Module<Own>): Module<Own> => module;

@@ -1,0 +1,42 @@
+import { array, type InferType, object } from 'yup';
+
+import {
+  BODY_LIMIT,
+  day,
+  endDay,
+  flag,
+  id,
+  instant,
+  plannedAt,
+  text,
+  time,
+  title,
+} from '@/lib/validation/fields';
+
+export const medicationSchema = object({
+  id: id(),
+  name: title(),
+  dose: text(),
+  times: array(time()).defined(),
+  startDate: day(),
+  endDate: endDay('startDate').optional(),
+  active: flag(),
+});
+
+export const doseLogSchema = object({
+  medicationId: id(),
+  scheduledAt: plannedAt(),
+  takenAt: instant().optional(),
+});
+
+export const appointmentSchema = object({
+  id: id(),
+  title: title(),
+  place: text().optional(),
+  at: plannedAt(),
+  note: text(BODY_LIMIT).optional(),
+});
+
+export type Medication = InferType<typeof medicationSchema>;
+export type DoseLog = InferType<typeof doseLogSchema>;
+export type Appointment = InferType<typeof appointmentSchema>;

@@ -1,0 +1,24 @@
+import { array, type InferType, object } from 'yup';
+
+import { isDay } from '@/lib/dates/days';
+import { problem } from '@/lib/validation/problems';
+import { day, endDay, flag, id, text, title, wholeNumber } from '@/lib/validation/fields';
+
+export const specialDaySchema = object({
+  id: id(),
+  title: title(),
+  /** `MM-DD`, or `YYYY-MM-DD` when the year is known. */
+  date: text().test('day', problem('day'), (date = '') => isDay(date) || isDay(`2000-${date}`)),
+  remindDaysBefore: wholeNumber(0, 365),
+});
+
+export const tripSchema = object({
+  id: id(),
+  destination: title(),
+  startDate: day(),
+  endDate: endDay('startDate'),
+  checklist: array(object({ text: title(), done: flag() })).defined(),
+});
+
+export type SpecialDay = InferType<typeof specialDaySchema>;
+export type Trip = InferType<typeof tripSchema>;

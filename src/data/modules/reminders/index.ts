@@ -1,0 +1,31 @@
+import { outcomesOf } from '@/data/agenda/completions';
+import { defineCollection, defineModule, type SearchEntry } from '@/data/module';
+import { memoEach } from '@/lib/memo';
+
+import { alarmType, planOfReminder, reminderEditor, reminderType } from './plans';
+import { type Reminder, reminderSchema } from './schema';
+
+const title = { en: 'Reminders and alarms', tr: 'Hatırlatıcılar ve alarmlar' };
+
+const searchEntryOf = memoEach(({ id, kind, title: name, note }: Reminder): SearchEntry => ({
+  id,
+  glyph: kind,
+  title: name,
+  text: note,
+  href: reminderEditor(id),
+}));
+
+export const remindersModule = defineModule({
+  name: 'reminders',
+  title,
+  glyph: 'reminder',
+  href: '/reminders',
+  collections: { reminders: defineCollection({ label: title, schema: () => reminderSchema }) },
+  creatable: [
+    { label: reminderType.label, glyph: 'reminder', href: '/reminders/edit' },
+    { label: alarmType.label, glyph: 'alarm', href: '/reminders/edit?kind=alarm' },
+  ],
+  plans: ({ reminders, completions }) =>
+    reminders.map((reminder) => planOfReminder(reminder, outcomesOf(completions, reminder.id))),
+  searchEntries: ({ reminders }) => reminders.map((reminder) => searchEntryOf(reminder)),
+});

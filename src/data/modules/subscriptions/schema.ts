@@ -1,0 +1,15 @@
+import { type InferType, object } from 'yup';
+
+import { amount, choice, currency, day, flag, id, title } from '@/lib/validation/fields';
+
+export const subscriptionSchema = object({
+  id: id(),
+  name: title(),
+  priceMinor: amount(),
+  currency: currency(),
+  cycle: choice(['monthly', 'yearly', 'weekly']),
+  nextRenewal: day(),
+  active: flag(),
+});
+
+export type Subscription = InferType<typeof subscriptionSchema>;

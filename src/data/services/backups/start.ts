@@ -1,0 +1,3 @@
+export function startBackups(): () => void {
+  return () => undefined;
+}

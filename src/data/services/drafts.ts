@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+/** Unsaved input, by editor. It lives outside the screens, which the lock unmounts. */
+export const useDrafts = create<Record<string, object | undefined>>(() => ({}));
+
+export const keepDraft = (key: string, values: object): void => useDrafts.setState({ [key]: values });
+
+export const dropDraft = (key: string): void => useDrafts.setState({ [key]: undefined });
+
+export const hasUnsavedInput = (): boolean => Object.values(useDrafts.getState()).some(Boolean);

@@ -1,0 +1,3 @@
+export function startLock(): () => void {
+  return () => undefined;
+}

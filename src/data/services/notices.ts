@@ -1,0 +1,40 @@
+import { create } from 'zustand';
+
+import { messageOf } from '@/lib/errors';
+import { commonMessages } from '@/lib/i18n/common';
+
+import { currentTexts } from './context';
+
+export const NOTICE_MS = 5000;
+
+export interface Notice {
+  message: string;
+  undo?: () => void;
+}
+
+/** The one line that the undo bar shows. */
+export const useNotice = create<{ notice?: Notice }>(() => ({}));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function dismissNotice(): void {
+  clearTimeout(timer);
+  useNotice.setState({ notice: undefined });
+}
+
+export function showNotice(message: string, undo?: () => void): void {
+  clearTimeout(timer);
+  timer = setTimeout(dismissNotice, NOTICE_MS);
+  useNotice.setState({ notice: { message, undo } });
+}
+
+export function undoLast(): void {
+  const { notice } = useNotice.getState();
+  dismissNotice();
+  notice?.undo?.();
+}
+
+/** For failures that have no place of their own on screen. */
+export function reportFailure(error: unknown): void {
+  showNotice(currentTexts(commonMessages).failed(messageOf(error)));
+}

@@ -1,0 +1,3 @@
+export function startPremium(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,14 @@
+import type { Settings } from './schema';
+
+export const THEMES = ['system', 'light', 'dark'] as const;
+export const REMINDER_SOUNDS = ['system', 'chime', 'bell', 'drop'] as const;
+export const SNOOZE_RANGE = { min: 5, max: 30 };
+
+export const defaultSettings: Settings = {
+  language: 'system',
+  theme: 'system',
+  notificationsEnabled: true,
+  snoozeMinutes: 10,
+  reminderSound: 'system',
+  untimedAlertTime: '09:00',
+};

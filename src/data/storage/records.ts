@@ -1,0 +1,87 @@
+import {
+  type CollectionName,
+  collectionNames,
+  collections,
+  type RecordOf,
+  type Records,
+} from '@/data/registry';
+
+// Pure edits. Each returns the changed collections, ready for `commit`.
+
+export type Patch = Partial<Records>;
+
+/** The collections whose records have an id. */
+export type EntityName = {
+  [Name in CollectionName]: RecordOf<Name> extends { id: string } ? Name : never;
+}[CollectionName];
+
+export function findRecord<Name extends EntityName>(
+  records: Records,
+  name: Name,
+  id: string | undefined,
+): RecordOf<Name> | undefined {
+  const items: readonly RecordOf<Name>[] = records[name];
+  const { keyOf } = collections[name];
+  return id === undefined ? undefined : items.find((item) => keyOf(item) === id);
+}
+
+/** Adds the record, or replaces the one with its key. */
+export function withRecord<Name extends CollectionName>(
+  records: Records,
+  name: Name,
+  record: RecordOf<Name>,
+): Patch {
+  const { keyOf } = collections[name];
+  const key = keyOf(record);
+  const items: RecordOf<Name>[] = [...records[name]];
+  const index = items.findIndex((item) => keyOf(item) === key);
+  items[index < 0 ? items.length : index] = record;
+  return { [name]: items };
+}
+
+function removeWhere(records: Records, name: CollectionName, field: string, values: Set<unknown>): Patch {
+  const items: readonly Record<string, unknown>[] = records[name];
+  const removed = items.filter((item) => values.has(item[field]));
+  if (removed.length === 0) return {};
+
+  const patch: Patch = { [name]: items.filter((item) => !values.has(item[field])) };
+  const ids = new Set(removed.map((item) => item.id));
+  const cascade = (child: CollectionName, link: string): void => {
+    Object.assign(patch, removeWhere({ ...records, ...patch }, child, link, ids));
+  };
+  for (const child of collectionNames) {
+    const { parent } = collections[child];
+    if (parent?.collection === name) cascade(child, parent.field);
+  }
+  if (name !== 'completions') cascade('completions', 'reminderId');
+  return patch;
+}
+
+/** Removes the records, their children, and the completions of both. */
+export function withoutRecords(records: Records, name: EntityName, ids: readonly string[]): Patch {
+  return removeWhere(records, name, 'id', new Set(ids));
+}
+
+function revertCollection<Name extends CollectionName>(
+  name: Name,
+  versions: Record<'before' | 'after' | 'current', Records>,
+): readonly RecordOf<Name>[] {
+  const before: readonly RecordOf<Name>[] = versions.before[name];
+  const after: readonly RecordOf<Name>[] = versions.after[name];
+  const current: readonly RecordOf<Name>[] = versions.current[name];
+  if (current === after) return before;
+
+  const { keyOf } = collections[name];
+  const [old, kept] = [new Set(before), new Set(after)];
+  const restored = before.filter((item) => !kept.has(item));
+  const touched = new Set([...restored, ...after.filter((item) => !old.has(item))].map(keyOf));
+  return [...current.filter((item) => !touched.has(keyOf(item))), ...restored];
+}
+
+/** Takes back the change from `before` to `after`, and keeps what has changed since. */
+export function reverted(before: Records, after: Records, current: Records): Patch {
+  const changed = collectionNames.filter((name) => before[name] !== after[name]);
+  return Object.fromEntries(
+    changed.map((name) => [name, revertCollection(name, { before, after, current })]),
+  );
+}

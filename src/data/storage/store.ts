@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+
+import { initialAlerts } from '@/data/device/alerts';
+import { initialBackups } from '@/data/device/backups';
+import { initialLock } from '@/data/device/lock';
+import { initialPremium } from '@/data/device/premium';
+import { emptyRecords, type Records } from '@/data/registry';
+import { defaultSettings } from '@/data/settings/defaults';
+import type { Settings } from '@/data/settings/schema';
+
+/** What belongs to this device. It is stored, but a restore never takes it from a file. */
+export const initialDeviceState = {
+  lock: initialLock,
+  premium: initialPremium,
+  backups: initialBackups,
+  alerts: initialAlerts,
+};
+
+export type DeviceState = typeof initialDeviceState;
+
+/** Everything that is stored. Nothing in it is ever mutated, so identity tells what changed. */
+export type State = Records & DeviceState & { settings: Settings };
+
+export const initialState: State = { ...emptyRecords, ...initialDeviceState, settings: defaultSettings };
+
+export const useStore = create<State>(() => initialState);
+
+/** Applies one action's changes together. Storage saves them all or none. */
+export function commit(patch: Partial<State>): void {
+  useStore.setState(patch);
+}
+
+export function changeSettings(changes: Partial<Settings>): void {
+  commit({ settings: { ...useStore.getState().settings, ...changes } });
+}
