@@ -1,0 +1,3 @@
+// The system can start the background tasks with no screen, so they are defined before the router.
+import './src/data/services/alerts/background';
+import 'expo-router/entry';

@@ -1,0 +1,28 @@
+import { type ReactNode, useEffect } from 'react';
+
+import { RingingGate } from '@/components/alerts/RingingGate';
+import { StorageGate } from '@/components/backup/StorageGate';
+import { LockGate } from '@/components/lock/LockGate';
+import { AppStack } from '@/components/shell/AppStack';
+import { Providers } from '@/components/shell/Providers';
+import { Window } from '@/components/shell/Window';
+import { startServices } from '@/data/services/start';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+export default function RootLayout(): ReactNode {
+  useEffect(() => startServices(), []);
+  return (
+    <Providers>
+      <Window>
+        <StorageGate>
+          <RingingGate>
+            <LockGate>
+              <AppStack />
+            </LockGate>
+          </RingingGate>
+        </StorageGate>
+      </Window>
+    </Providers>
+  );
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { AlertsBanner } from '@/components/alerts/AlertsBanner';
+import { useTexts } from '@/components/hooks/context';
+import { goBack } from '@/components/hooks/navigation';
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/dialogs';
+import { useLayout } from '@/components/ui/layout';
+import { askForAlertPermission } from '@/data/services/alerts/permission';
+import { dropDraft, useDrafts } from '@/data/services/drafts';
+import { reportFailure } from '@/data/services/notices';
+import { commonMessages } from '@/lib/i18n/common';
+
+import { FieldError } from './Field';
+import { formMessages } from './messages';
+import { Sheet } from './Sheet';
+import type { Form } from './useForm';
+
+/** `false` keeps the editor open, as when the user cancelled a question. */
+type Outcome = Promise<boolean> | boolean | void;
+
+interface Props<Values> {
+  title: string;
+  form: Form<Values>;
+  onSave(values: Values): Outcome;
+  onDelete?(): Outcome;
+  /** The record can alert: warn when it will not, and ask for permission at the first save. */
+  alerts?: boolean;
+  children: ReactNode;
+}
+
+function useAskBeforeDiscarding(key: string): void {
+  const t = useTexts(formMessages);
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async (event) => {
+        if (!useDrafts.getState()[key]) return;
+        event.preventDefault();
+        if (await confirm({ title: t.discardTitle, confirmLabel: t.discard, cancelLabel: t.keepEditing })) {
+          dropDraft(key);
+          navigation.dispatch(event.data.action);
+        }
+      }),
+    [key, navigation, t],
+  );
+}
+
+export function EditorFrame<Values>({
+  title,
+  form,
+  onSave,
+  onDelete,
+  alerts,
+  children,
+}: Props<Values>): ReactNode {
+  const layout = useLayout();
+  const t = useTexts(formMessages);
+  const common = useTexts(commonMessages);
+  // A second tap on Save must not save twice.
+  const isFinishing = useRef(false);
+  useAskBeforeDiscarding(form.key);
+
+  const finish = async (action: () => Outcome): Promise<boolean> => {
+    if (isFinishing.current) return false;
+    isFinishing.current = true;
+    if ((await action()) === false) {
+      isFinishing.current = false;
+      return false;
+    }
+    dropDraft(form.key);
+    goBack();
+    return true;
+  };
+
+  const save = async (): Promise<void> => {
+    const values = form.submit();
+    if (values && (await finish(() => onSave(values))) && alerts) await askForAlertPermission();
+  };
+
+  const firstError = Object.values(form.errors)[0];
+  const footer = (
+    <>
+      <FieldError error={firstError && `${t.checkFields} ${firstError}`} announced />
+      <View style={[layout.row, layout.stack]}>
+        {onDelete && (
+          <Button
+            kind="warning"
+            label={common.delete}
+            icon={Trash2}
+            onPress={() => finish(onDelete).catch(reportFailure)}
+            testID="editor-delete"
+          />
+        )}
+        <Button
+          label={common.save}
+          onPress={() => save().catch(reportFailure)}
+          style={layout.fill}
+          testID="editor-save"
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet title={title} footer={footer}>
+      {alerts && <AlertsBanner />}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useTexts } from '@/components/hooks/context';
+import { confirm } from '@/components/ui/dialogs';
+import { collections, type RecordOf } from '@/data/registry';
+import { deleteRecord, saveRecord } from '@/data/storage/actions';
+import { type EntityName, findRecord } from '@/data/storage/records';
+import { useStore } from '@/data/storage/store';
+import { commonMessages } from '@/lib/i18n/common';
+import { newId } from '@/lib/platform/ids';
+import { problemsOf } from '@/lib/validation/check';
+
+import { EditorFrame } from './EditorFrame';
+import { formMessages } from './messages';
+import { MissingRecord } from './Sheet';
+import { type Form, useForm } from './useForm';
+
+interface Props<Name extends EntityName> {
+  collection: Name;
+  /** The sort of record: "Bill". */
+  title: string;
+  /** A new record's values. A required field that starts empty may be left out. */
+  blank: Partial<RecordOf<Name>>;
+  /** Names the record when it is deleted. */
+  nameOf(record: RecordOf<Name>): string;
+  /** Replaces the plain save. `false` keeps the editor open. */
+  onSave?(record: RecordOf<Name>, previous: RecordOf<Name> | undefined): Promise<boolean> | boolean | void;
+  alerts?: boolean;
+  children(form: Form<RecordOf<Name>>, isNew: boolean): ReactNode;
+}
+
+function LoadedEditor<Name extends EntityName>(
+  props: Props<Name> & { previous?: RecordOf<Name> },
+): ReactNode {
+  const { collection, title, blank, nameOf, onSave, alerts, children, previous } = props;
+  const t = useTexts(formMessages);
+  const common = useTexts(commonMessages);
+  const { keyOf, schema } = collections[collection];
+  const [initial] = useState(() => previous ?? ({ ...blank, id: newId() } as RecordOf<Name>));
+  const form = useForm({
+    key: `${collection}:${previous ? keyOf(previous) : 'new'}`,
+    initial,
+    check: (values) => problemsOf(schema(), values),
+  });
+
+  const remove = async (): Promise<boolean> => {
+    const name = nameOf(initial);
+    const isConfirmed = await confirm({ title: t.deleteTitle(name), confirmLabel: common.delete });
+    if (isConfirmed) deleteRecord(collection, keyOf(initial), name);
+    return isConfirmed;
+  };
+
+  return (
+    <EditorFrame
+      title={title}
+      form={form}
+      alerts={alerts}
+      onSave={(record) => (onSave ? onSave(record, previous) : saveRecord(collection, record))}
+      onDelete={previous && remove}
+    >
+      {children(form, !previous)}
+    </EditorFrame>
+  );
+}
+
+/** Adds a record or, when the route has an `id`, edits or deletes that one. Its schema checks the form. */
+export function RecordEditor<Name extends EntityName>(props: Props<Name>): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const [previous] = useState(() => findRecord(useStore.getState(), props.collection, id));
+  return id && !previous ? (
+    <MissingRecord title={props.title} />
+  ) : (
+    <LoadedEditor {...props} previous={previous} />
+  );
+}

@@ -1,0 +1,67 @@
+import { useIsFocused } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useTexts } from '@/components/hooks/context';
+import { goBack } from '@/components/hooks/navigation';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useLayout } from '@/components/ui/layout';
+import { Overlay } from '@/components/ui/Overlay';
+import { UndoBar } from '@/components/ui/UndoBar';
+import { commonMessages } from '@/lib/i18n/common';
+import { interceptBackKey } from '@/lib/platform/backKey';
+import { space } from '@/theme/tokens';
+
+import { formMessages } from './messages';
+
+interface Props {
+  title: string;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a route that lies over the screen before it. Such a route's file name ends in `edit`. */
+export function Sheet({ title, footer, children }: Props): ReactNode {
+  const layout = useLayout();
+  const t = useTexts(commonMessages);
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? interceptBackKey(goBack) : undefined), [isFocused]);
+  return (
+    <Overlay label={title} onDismiss={goBack} testID="editor">
+      <View style={[layout.column, layout.row]}>
+        <AppText variant="heading" role="heading" aria-level={1} style={layout.fill}>
+          {title}
+        </AppText>
+        <IconButton icon={X} label={t.close} onPress={goBack} style={styles.close} testID="editor-close" />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[layout.column, layout.stack, layout.scrollEnds]}
+      >
+        {children}
+      </ScrollView>
+      <View style={[layout.column, styles.footer]}>
+        {isFocused && <UndoBar />}
+        {footer}
+      </View>
+    </Overlay>
+  );
+}
+
+/** What an editor shows when its link outlived the record. */
+export function MissingRecord({ title }: { title: string }): ReactNode {
+  const t = useTexts(formMessages);
+  return (
+    <Sheet title={title}>
+      <EmptyState icon={FileX} title={t.gone} hint={t.goneHint} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ close: { marginRight: -space.sm }, footer: { gap: space.sm } });

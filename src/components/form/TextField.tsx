@@ -1,0 +1,113 @@
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { TextInput } from 'react-native';
+
+import { themedStyles, useTheme } from '@/theme/theme';
+import { radius, size, space, typography } from '@/theme/tokens';
+
+import { Field } from './Field';
+import type { FieldProps } from './useForm';
+
+type InputProps = ComponentProps<typeof TextInput>;
+
+/** A bare text input in the app's colours. */
+export function Input({ style, ...rest }: InputProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textThird}
+      cursorColor={colors.blue}
+      keyboardAppearance={scheme}
+      autoComplete="off"
+      style={[useStyles().input, style]}
+      {...rest}
+    />
+  );
+}
+
+interface TextFieldProps extends Omit<InputProps, 'value' | 'onChange'> {
+  label: string;
+  value: string | undefined;
+  onChange(value: string): void;
+  error?: string;
+}
+
+export function TextField({ label, value = '', onChange, error, ...rest }: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field label={label} error={error}>
+      <Input
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        style={[styles.sunken, rest.multiline && styles.multiline]}
+        {...rest}
+      />
+    </Field>
+  );
+}
+
+/** The large first field of an editor. Its label is its placeholder. */
+export function TitleField({ label, value = '', onChange, error, ...rest }: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field error={error}>
+      <Input
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        style={styles.title}
+        {...rest}
+      />
+    </Field>
+  );
+}
+
+/** Reads "84200", "84 200", "84.200" and "84,200" alike. Anything else is NaN, which schemas refuse. */
+function readWholeNumber(text: string): number | undefined {
+  const typed = text.trim();
+  if (typed === '') return undefined;
+  return /^(\d+|\d{1,3}([\s.,]\d{3})+)$/.test(typed) ? Number(typed.replace(/\D/g, '')) : NaN;
+}
+
+export function NumberField<Value extends number | undefined>(
+  props: FieldProps<Value> & { label: string },
+): ReactNode {
+  const { value, onChange, ...rest } = props;
+  const [typed, setTyped] = useState('');
+  const stored = value === undefined || Number.isNaN(value) ? '' : String(value);
+  return (
+    <TextField
+      {...rest}
+      inputMode="numeric"
+      value={Object.is(readWholeNumber(typed), value) ? typed : stored}
+      onChange={(text) => {
+        setTyped(text);
+        onChange(readWholeNumber(text) as Value);
+      }}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  input: {
+    fontSize: typography.input.fontSize,
+    color: colors.text,
+    minHeight: size.target,
+    minWidth: 0,
+    padding: 0,
+  },
+  sunken: { paddingHorizontal: space.md, borderRadius: radius.field, backgroundColor: colors.sunken },
+  multiline: {
+    minHeight: 2 * size.target,
+    maxHeight: 4 * size.target,
+    paddingVertical: space.sm,
+    verticalAlign: 'top',
+  },
+  title: {
+    fontSize: typography.titleField.fontSize,
+    fontWeight: typography.titleField.fontWeight,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import { useLocale } from '@/components/hooks/context';
+import { dropDraft, keepDraft, useDrafts } from '@/data/services/drafts';
+import { describeProblem, type Problem } from '@/lib/validation/problems';
+
+export interface FieldProps<Value> {
+  value: Value;
+  onChange(value: Value): void;
+  error?: string;
+  testID?: string;
+}
+
+export interface Form<Values> {
+  /** Names the draft. */
+  key: string;
+  values: Values;
+  errors: Record<string, string | undefined>;
+  set(changes: Partial<Values>): void;
+  /** The props for one field. Its test id is `field-<name>`. */
+  field<Name extends keyof Values & string>(name: Name): FieldProps<Values[Name]>;
+  /** The trimmed values if they are valid. Otherwise the fields show why not. */
+  submit(): Values | undefined;
+}
+
+interface Options<Values> {
+  key: string;
+  initial: Values;
+  /** Usually `problemsOf` with the record's schema. */
+  check(values: Values): Record<string, Problem | string>;
+}
+
+function trimmed<Values>(values: Values): Values {
+  const entries = Object.entries(values as object).filter(([, value]) => value !== undefined);
+  return Object.fromEntries(
+    entries.map(([name, value]) => [name, typeof value === 'string' ? value.trim() : value]),
+  ) as Values;
+}
+
+/** An editor's state. Changes wait in the draft store, so that they outlive the lock. */
+export function useForm<Values>({ key, initial, check }: Options<Values>): Form<Values> {
+  const { language } = useLocale();
+  const [opened] = useState(initial);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const values = (useDrafts((drafts) => drafts[key]) as Values | undefined) ?? opened;
+
+  // Text over its limit is flagged while it is typed; other faults wait for Save.
+  const shown = Object.entries(check(trimmed(values))).filter(
+    ([, found]) => wasSubmitted || (typeof found !== 'string' && found.code === 'tooLong'),
+  );
+  const errors = Object.fromEntries(shown.map(([name, found]) => [name, describeProblem(found, language)]));
+
+  const set = (changes: Partial<Values>): void => {
+    const next = { ...(useDrafts.getState()[key] ?? opened), ...changes };
+    if (JSON.stringify(next) === JSON.stringify(opened)) dropDraft(key);
+    else keepDraft(key, next);
+  };
+
+  return {
+    key,
+    values,
+    errors,
+    set,
+    field: (name) => ({
+      value: values[name],
+      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+      error: errors[name],
+      testID: `field-${name}`,
+    }),
+    submit() {
+      setWasSubmitted(true);
+      const result = trimmed(values);
+      return Object.keys(check(result)).length === 0 ? result : undefined;
+    },
+  };
+}

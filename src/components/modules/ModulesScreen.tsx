@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { shellMessages } from '@/components/shell/messages';
+import { AppText } from '@/components/ui/AppText';
+import { Slab } from '@/components/ui/Card';
+import { glyphs } from '@/components/ui/glyphs';
+import { Title } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { Touchable } from '@/components/ui/Touchable';
+import { moduleTile } from '@/data/derived';
+import { modules, type RegisteredModule } from '@/data/registry';
+import { useStore } from '@/data/storage/store';
+import { space } from '@/theme/tokens';
+
+function ModuleTile({ module }: { module: RegisteredModule }): ReactNode {
+  const context = useModuleContext();
+  const title = useTexts(module.title);
+  const tile = useStore((state) => moduleTile(module, state, context));
+  if (!tile) return null;
+  return (
+    <Touchable onPress={() => router.push(module.href)} style={styles.cell} testID={`module-${module.name}`}>
+      <Slab style={styles.tile}>
+        <View style={styles.top}>
+          <Icon icon={glyphs[module.glyph]} tone="blue" />
+          <AppText variant={tile.figure.length > 6 ? 'subheading' : 'heading'} style={styles.figure}>
+            {tile.figure}
+          </AppText>
+        </View>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="caption" tone="textThird">
+          {tile.caption}
+        </AppText>
+      </Slab>
+    </Touchable>
+  );
+}
+
+export function ModulesScreen(): ReactNode {
+  const t = useTexts(shellMessages);
+  return (
+    <ScrollScreen inTabs>
+      <Title title={t.tabs.modules} />
+      <View style={styles.grid}>
+        {modules.map((module) => (
+          <ModuleTile key={module.name} module={module} />
+        ))}
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.sm },
+  cell: { width: '50%', padding: space.sm },
+  tile: { flexGrow: 1, padding: space.md },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: space.xl,
+    marginBottom: space.sm,
+  },
+  figure: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { AlertSettings } from '@/components/alerts/AlertSettings';
+import { BackupSettings } from '@/components/backup/BackupSettings';
+import { useTexts } from '@/components/hooks/context';
+import { LockSettings } from '@/components/lock/LockSettings';
+import { CurrencySettings } from '@/components/money/CurrencySettings';
+import { PremiumSettings } from '@/components/premium/PremiumSettings';
+import { Choices } from '@/components/ui/Chip';
+import { Title } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { SettingsCard } from '@/components/ui/SettingsCard';
+import { THEMES } from '@/data/settings/defaults';
+import { changeSettings, useStore } from '@/data/storage/store';
+
+import { settingsMessages } from './messages';
+
+export function SettingsScreen(): ReactNode {
+  const t = useTexts(settingsMessages);
+  const settings = useStore((state) => state.settings);
+  return (
+    <ScrollScreen inTabs>
+      <Title title={t.title} subtitle={t.subtitle} />
+      <SettingsCard title={t.language}>
+        <Choices
+          label={t.language}
+          options={[
+            { value: 'system', label: t.themes.system },
+            { value: 'tr', label: 'Türkçe' },
+            { value: 'en', label: 'English' },
+          ]}
+          value={settings.language}
+          onChange={(language) => changeSettings({ language })}
+          testID="language"
+        />
+      </SettingsCard>
+      <SettingsCard title={t.theme}>
+        <Choices
+          label={t.theme}
+          options={THEMES.map((value) => ({ value, label: t.themes[value] }))}
+          value={settings.theme}
+          onChange={(theme) => changeSettings({ theme })}
+          testID="theme"
+        />
+      </SettingsCard>
+      <AlertSettings />
+      <LockSettings />
+      <BackupSettings />
+      <CurrencySettings />
+      <PremiumSettings />
+    </ScrollScreen>
+  );
+}

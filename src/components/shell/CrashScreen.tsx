@@ -1,0 +1,35 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { type ReactNode, useEffect } from 'react';
+
+import { useTexts } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Curtain } from '@/components/ui/Curtain';
+import { commonMessages } from '@/lib/i18n/common';
+import { hideSplash } from '@/lib/platform/splash';
+
+import { shellMessages } from './messages';
+import { Providers } from './Providers';
+
+function Explanation({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const t = useTexts(shellMessages);
+  const common = useTexts(commonMessages);
+  useEffect(() => hideSplash(), []);
+  return (
+    <Curtain icon={CloudOff} title={t.crashed} message={t.crashedHint}>
+      <AppText variant="caption" tone="textSecond" centered selectable>
+        {error.message}
+      </AppText>
+      <Button label={common.tryAgain} onPress={retry} />
+    </Curtain>
+  );
+}
+
+export function CrashScreen(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <Providers>
+      <Explanation {...props} />
+    </Providers>
+  );
+}

@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTexts } from '@/components/hooks/context';
+import { useBottomMargin, useKeyboardCover } from '@/components/hooks/keyboard';
+import { AppText } from '@/components/ui/AppText';
+import { Slab } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { useLayout } from '@/components/ui/layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, size, space } from '@/theme/tokens';
+
+import { shellMessages } from './messages';
+
+export const TABS = [
+  { route: 'index', name: 'dashboard', icon: Sun },
+  { route: 'calendar', name: 'calendar', icon: CalendarDays },
+  { route: 'modules', name: 'modules', icon: LayoutGrid },
+  { route: 'settings', name: 'settings', icon: Settings },
+] as const;
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const layout = useLayout();
+  const t = useTexts(shellMessages);
+  const paddingBottom = useBottomMargin();
+  if (useKeyboardCover() > 0) return null;
+  return (
+    <View style={[layout.column, { paddingBottom }]}>
+      <Slab role="tablist" style={styles.bar}>
+        {TABS.map(({ route, name, icon }) => {
+          const isSelected = state.routes[state.index]?.name === route;
+          const tone = isSelected ? 'blue' : 'textThird';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route)}
+              style={styles.tab}
+              testID={`tab-${name}`}
+            >
+              <Icon icon={icon} tone={tone} size={space.lg} />
+              <AppText
+                variant="caption"
+                tone={tone}
+                maxFontSizeMultiplier={1.3}
+                style={isSelected && styles.selected}
+              >
+                {t.tabs[name]}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Slab>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    minHeight: size.tabBar,
+    borderTopLeftRadius: radius.bar,
+    borderTopRightRadius: radius.bar,
+    borderBottomLeftRadius: radius.bar,
+    borderBottomRightRadius: radius.bar,
+  },
+  tab: { flex: 1, alignItems: 'center' },
+  selected: { fontWeight: '600' },
+});

@@ -1,0 +1,33 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useKeyboardCover } from '@/components/hooks/keyboard';
+import { reportFailure } from '@/data/services/notices';
+import { hideSplash, holdSplash } from '@/lib/platform/splash';
+import { useTheme } from '@/theme/theme';
+
+import { fonts } from './fonts';
+
+holdSplash().catch(reportFailure);
+
+/** The app's outermost view. It shrinks for the keyboard, so no screen has to avoid it. */
+export function Window({ children }: { children: ReactNode }): ReactNode {
+  const { scheme, colors } = useTheme();
+  const paddingBottom = useKeyboardCover();
+  const [hasFonts, fontError] = useFonts(fonts);
+  const isReady = hasFonts || fontError !== null;
+
+  useEffect(() => {
+    if (fontError) reportFailure(fontError);
+    if (isReady) hideSplash();
+  }, [isReady, fontError]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, paddingBottom, backgroundColor: colors.background }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {isReady && children}
+    </GestureHandlerRootView>
+  );
+}

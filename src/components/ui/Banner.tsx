@@ -1,0 +1,48 @@
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { announce } from '@/lib/platform/accessibility';
+import { themedStyles } from '@/theme/theme';
+import { radius, space } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type LucideIcon } from './Icon';
+
+interface Props {
+  message: string;
+  icon?: LucideIcon;
+  action?: { label: string; onPress(): void };
+  testID?: string;
+}
+
+/** A calm warning, with the way to put it right. */
+export function Banner({ message, icon = Info, action, testID }: Props): ReactNode {
+  const styles = useStyles();
+  useEffect(() => announce(message), [message]);
+  return (
+    <View role="alert" aria-live="polite" style={styles.banner} testID={testID}>
+      <Icon icon={icon} tone="olive" />
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button kind="link" {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.olive,
+    backgroundColor: colors.card,
+  },
+  message: { flex: 1, paddingVertical: space.md },
+  action: { maxWidth: '35%' },
+}));

@@ -1,0 +1,114 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, type ListRenderItemInfo, View } from 'react-native';
+
+import { themedStyles } from '@/theme/theme';
+import { space } from '@/theme/tokens';
+
+import { SectionLabel, type Tone } from './AppText';
+import { Slab } from './Card';
+import { useLayout } from './layout';
+
+/** A row that the list is handed ready-made, such as a heading. */
+export class Fixture {
+  constructor(
+    readonly key: string,
+    readonly node: ReactNode,
+    /** Ends the card above and begins another. */
+    readonly startsCard: boolean = false,
+  ) {}
+}
+
+interface HeadingProps {
+  text: string;
+  tone?: Tone;
+  action?: ReactNode;
+}
+
+export function ListHeading({ text, tone, action }: HeadingProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.heading, !action && styles.bareHeading]}>
+      <SectionLabel text={text} tone={tone} />
+      {action}
+    </View>
+  );
+}
+
+/** The items under their heading, or nothing when there are none. */
+export function section<Item>(
+  text: string,
+  items: readonly Item[],
+  {
+    key = text,
+    startsCard,
+    ...heading
+  }: Omit<HeadingProps, 'text'> & { key?: string; startsCard?: boolean } = {},
+): (Item | Fixture)[] {
+  if (items.length === 0) return [];
+  const rows: (Item | Fixture)[] = [new Fixture(key, <ListHeading text={text} {...heading} />, startsCard)];
+  return rows.concat(items);
+}
+
+interface Props<Item> {
+  rows: readonly (Item | Fixture)[];
+  keyOf(item: Item): string;
+  renderRow(item: Item): ReactNode;
+  /** Scrolls with the rows, above the card. */
+  header?: ReactNode;
+  empty?: ReactElement;
+  /** Rows that swipe keep their own side padding. */
+  flush?: boolean;
+  /** How many rows fill the first screen. */
+  firstRows?: number;
+}
+
+/** A virtualised list that looks like one card. */
+export function CardList<Item>({
+  rows,
+  keyOf,
+  renderRow,
+  header,
+  empty,
+  flush,
+  firstRows = 12,
+}: Props<Item>): ReactNode {
+  const styles = useStyles();
+  const layout = useLayout();
+  const startsCard = (index: number): boolean => {
+    const row = rows[index];
+    return index === 0 || index === rows.length || (row instanceof Fixture && row.startsCard);
+  };
+  const renderItem = ({ item, index }: ListRenderItemInfo<Item | Fixture>): ReactElement => {
+    const [top, bottom] = [startsCard(index), startsCard(index + 1)];
+    const isFixture = item instanceof Fixture;
+    const padding = [(isFixture || !flush) && styles.sides, top && styles.top, bottom && styles.bottom];
+    return (
+      <Slab top={top} bottom={bottom} style={padding}>
+        {isFixture ? item.node : renderRow(item)}
+      </Slab>
+    );
+  };
+  return (
+    <FlatList
+      data={rows}
+      renderItem={renderItem}
+      keyExtractor={(item) => (item instanceof Fixture ? item.key : keyOf(item))}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={empty}
+      initialNumToRender={firstRows}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[layout.column, layout.scrollEnds]}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ gutter }) => ({
+  header: { gap: space.md, marginBottom: space.md },
+  sides: { paddingHorizontal: gutter },
+  top: { paddingTop: space.sm },
+  bottom: { paddingBottom: space.md, marginBottom: space.md },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  bareHeading: { paddingTop: space.md, paddingBottom: space.xs },
+}));

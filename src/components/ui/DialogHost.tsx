@@ -1,0 +1,79 @@
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useTexts } from '@/components/hooks/context';
+import { commonMessages } from '@/lib/i18n/common';
+import { announce } from '@/lib/platform/accessibility';
+import { interceptBackKey } from '@/lib/platform/backKey';
+import { themedStyles } from '@/theme/theme';
+import { radius, size, space } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { closeDialog, type DialogOption, useDialog } from './dialogs';
+import { Icon } from './Icon';
+import { useLayout } from './layout';
+import { Overlay } from './Overlay';
+import { Touchable } from './Touchable';
+
+const cancel = (): void => closeDialog();
+
+function Option({ value, label, icon, warns, testID }: DialogOption<unknown>): ReactNode {
+  const styles = useStyles();
+  const tone = warns ? 'olive' : 'blue';
+  return (
+    <Touchable feedback="dim" onPress={() => closeDialog(value)} style={styles.option} testID={testID}>
+      {icon && <Icon icon={icon} tone={tone} />}
+      <AppText variant="strong" tone={icon && !warns ? 'text' : tone} centered={!icon} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Shows what `ask` and `confirm` ask. */
+export function DialogHost(): ReactNode {
+  const styles = useStyles();
+  const layout = useLayout();
+  const t = useTexts(commonMessages);
+  const dialog = useDialog((state) => state.dialog);
+
+  useEffect(() => {
+    if (!dialog) return undefined;
+    announce(dialog.title);
+    return interceptBackKey(cancel);
+  }, [dialog]);
+
+  if (!dialog) return null;
+  return (
+    <Overlay label={dialog.title} onDismiss={cancel} testID="dialog">
+      <ScrollView contentContainerStyle={[layout.column, styles.content]}>
+        <View style={styles.question}>
+          <AppText variant="heading" role="heading" aria-level={2}>
+            {dialog.title}
+          </AppText>
+          {dialog.message ? <AppText tone="textSecond">{dialog.message}</AppText> : null}
+        </View>
+        {dialog.options.map((option) => (
+          <Option key={option.label} {...option} />
+        ))}
+      </ScrollView>
+      <Button kind="link" label={dialog.cancelLabel ?? t.cancel} onPress={cancel} testID="dialog-cancel" />
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  content: { gap: space.sm, paddingVertical: space.sm },
+  question: { gap: space.xs, marginBottom: space.sm },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.button,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.chip,
+  },
+  label: { flex: 1, paddingVertical: space.sm },
+}));

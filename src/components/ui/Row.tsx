@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme/tokens';
+
+import { AppText, type Tone } from './AppText';
+import { Icon, type LucideIcon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  caption?: string;
+  captionTone?: Tone;
+  icon?: LucideIcon;
+  /** A figure at the end of the row, such as an amount. */
+  value?: string;
+  valueTone?: Tone;
+  /** Done, or switched off. */
+  faded?: boolean;
+  /** Controls of their own, such as a check mark or a switch. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress(): void;
+  testID?: string;
+}
+
+/** One record in a list. */
+export function Row(props: Props): ReactNode {
+  const {
+    title,
+    caption,
+    captionTone = 'textThird',
+    icon,
+    value,
+    valueTone,
+    faded,
+    leading,
+    trailing,
+  } = props;
+  return (
+    <View style={styles.row} testID={props.testID}>
+      {leading}
+      <Touchable feedback="dim" onPress={props.onPress} style={styles.main}>
+        {icon && <Icon icon={icon} tone={faded ? 'textThird' : 'blue'} />}
+        <View style={styles.texts}>
+          <AppText tone={faded ? 'textThird' : 'text'}>{title}</AppText>
+          {caption ? (
+            <AppText variant="caption" tone={captionTone} numberOfLines={3}>
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText variant="strong" tone={valueTone} style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,57 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StorageBanner } from '@/components/backup/StorageBanner';
+import { useBottomMargin } from '@/components/hooks/keyboard';
+import { space } from '@/theme/tokens';
+
+import { Backdrop } from './Backdrop';
+import { useLayout } from './layout';
+import { UndoBar } from './UndoBar';
+
+interface ScreenProps {
+  /** The tabs' frame draws the backdrop and keeps clear of the home bar. */
+  inTabs?: boolean;
+  /** Pinned under the content and the undo bar, so that none of them overlap. */
+  footer?: ReactNode;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Screen({ inTabs, footer, children, testID }: ScreenProps): ReactNode {
+  const layout = useLayout();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomMargin();
+  const isFocused = useIsFocused();
+  return (
+    <View
+      style={[layout.fill, { paddingTop: top, paddingBottom: inTabs ? space.sm : bottom }]}
+      testID={testID}
+    >
+      {!inTabs && <Backdrop />}
+      <View style={layout.fill}>{children}</View>
+      <View style={layout.column}>
+        {isFocused && <StorageBanner />}
+        {isFocused && <UndoBar />}
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+/** A screen of a few cards. For rows that can grow in number, use `CardList`. */
+export function ScrollScreen({ children, ...rest }: ScreenProps): ReactNode {
+  const layout = useLayout();
+  return (
+    <Screen {...rest}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.column, layout.stack, layout.scrollEnds]}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}

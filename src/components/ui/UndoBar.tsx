@@ -1,0 +1,50 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { useTexts } from '@/components/hooks/context';
+import { undoLast, useNotice } from '@/data/services/notices';
+import { commonMessages } from '@/lib/i18n/common';
+import { announce } from '@/lib/platform/accessibility';
+import { themedStyles } from '@/theme/theme';
+import { radius, shadow, size, space } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+export function UndoBar(): ReactNode {
+  const styles = useStyles();
+  const t = useTexts(commonMessages);
+  const notice = useNotice((state) => state.notice);
+  useEffect(() => notice && announce(notice.message), [notice]);
+  // The live region stays, since one that appears together with its text is not read.
+  return (
+    <View role="status" aria-live="polite">
+      {notice && (
+        <View style={styles.bar} testID="undo-bar">
+          <AppText variant="label" tone="textSecond" numberOfLines={3} style={styles.message}>
+            {notice.message}
+          </AppText>
+          {notice.undo && <Button kind="link" label={t.undo} icon={Undo2} onPress={undoLast} testID="undo" />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target,
+    marginTop: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.bar,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    boxShadow: shadow,
+  },
+  message: { flex: 1, paddingVertical: space.sm },
+}));

@@ -1,0 +1,51 @@
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+import type { LucideIcon } from './Icon';
+
+export interface DialogOption<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+  /** It deletes or discards something. */
+  warns?: boolean;
+  testID?: string;
+}
+
+export interface Question<Value> {
+  title: string;
+  message?: string;
+  options: readonly DialogOption<Value>[];
+  cancelLabel?: string;
+}
+
+interface OpenDialog extends Question<unknown> {
+  answer(value: unknown): void;
+}
+
+export const useDialog = create<{ dialog?: OpenDialog }>(() => ({}));
+
+export function closeDialog(value?: unknown): void {
+  const { dialog } = useDialog.getState();
+  useDialog.setState({ dialog: undefined });
+  dialog?.answer(value);
+}
+
+/** Resolves with the chosen value, or with nothing when the dialog is cancelled. */
+export function ask<Value>(question: Question<Value>): Promise<Value | undefined> {
+  closeDialog();
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    useDialog.setState({ dialog: { ...question, answer: (value) => resolve(value as Value | undefined) } });
+  });
+}
+
+interface Confirmation extends Omit<Question<boolean>, 'options'> {
+  confirmLabel: string;
+  warns?: boolean;
+}
+
+export async function confirm({ confirmLabel, warns = true, ...question }: Confirmation): Promise<boolean> {
+  const options = [{ value: true, label: confirmLabel, warns, testID: 'dialog-confirm' }];
+  return (await ask({ ...question, options })) ?? false;
+}
