@@ -1,0 +1,23 @@
+/** The items by key. Each group keeps the items' order. */
+export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** The items that pass, then the rest. */
+export function partition<Item>(items: readonly Item[], passes: (item: Item) => boolean): [Item[], Item[]] {
+  const groups = groupBy(items, passes);
+  return [groups.get(true) ?? [], groups.get(false) ?? []];
+}
+
+/** Sorts by a day or another text. It reads each key once, so long lists sort far faster than by comparator. */
+export function sortedBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Item[] {
+  const groups = groupBy(items, keyOf);
+  return [...groups.keys()].sort().flatMap((key) => groups.get(key) ?? []);
+}
