@@ -1,0 +1,124 @@
+import { MINUTE_MS } from '@/lib/dates/wallClock';
+import type { Presence } from '@/lib/platform/lifecycle';
+import type { CheckFailure, CheckResult } from '@/lib/platform/ownerCheck';
+
+// The machine runs whether or not the lock is on, and the questions at the end take the setting as
+// an argument. So the very first render after loading already knows that the app is locked.
+
+export const GRACE_MS = MINUTE_MS;
+
+/** The system corrects its clock by less than this. */
+const CLOCK_DRIFT_MS = 2000;
+
+/** A prompt covers the screen, so a tap on "Try again" this long after it began means that it hangs. */
+const STUCK_MS = 3000;
+
+/** Two clocks in milliseconds. The user can set the wall clock, and the steady one stops during sleep. */
+export interface Reading {
+  wall: number;
+  steady: number;
+}
+
+export interface LockState {
+  /** A check succeeded, and nothing has ended its effect since. */
+  isAdmitted: boolean;
+  presence: Presence;
+  /** Set from going into the background until the app is active again. */
+  absence?: { since: Reading; beganDuringPrompt: boolean };
+  /** When the running prompt began. */
+  promptSince?: Reading;
+  /** A prompt starts as soon as one can. */
+  isPromptDue: boolean;
+  isAlarmRinging: boolean;
+  /** The user came for the screen that the launch or a link opened. */
+  hasErrand: boolean;
+  /** How the last prompt ended. */
+  lastResult?: CheckResult;
+}
+
+export type LockEvent =
+  | { type: 'presence'; presence: Presence; at: Reading }
+  | { type: 'promptStarted'; at: Reading }
+  | { type: 'promptEnded'; result: CheckResult; at: Reading }
+  | { type: 'unlockRequested' }
+  | { type: 'lockRequested' }
+  | { type: 'link' }
+  | { type: 'alarm'; isRinging: boolean };
+
+export function launched(presence: Presence): LockState {
+  return { isAdmitted: false, presence, isPromptDue: true, isAlarmRinging: false, hasErrand: true };
+}
+
+export const admits = (result: CheckResult): result is Exclude<CheckResult, CheckFailure> =>
+  result === 'verified' || result === 'unprotected';
+
+function isPastGrace(since: Reading, now: Reading): boolean {
+  const wall = now.wall - since.wall;
+  const steady = now.steady - since.steady;
+  // Sleep only ever puts the wall clock ahead. If it fell behind, it was set back.
+  const wasSetBack = wall < 0 || wall < steady - CLOCK_DRIFT_MS;
+  return wasSetBack || Math.max(wall, steady) >= GRACE_MS;
+}
+
+function moved(state: LockState, presence: Presence, at: Reading): LockState {
+  const { absence } = state;
+  if (presence === 'background' && !absence) {
+    return { ...state, presence, absence: { since: at, beganDuringPrompt: isPrompting(state) } };
+  }
+  if (presence !== 'active' || !absence) return { ...state, presence };
+
+  const back = { ...state, presence, absence: undefined };
+  if (isPastGrace(absence.since, at)) return { ...back, isAdmitted: false, isPromptDue: !isPrompting(state) };
+  if (state.isAdmitted) return { ...back, hasErrand: false };
+  // Android's passcode screen sends the app to the background. Prompting on the way back would loop.
+  return { ...back, isPromptDue: state.isPromptDue || !absence.beganDuringPrompt };
+}
+
+function answered(state: LockState, result: CheckResult, at: Reading): LockState {
+  if (!isPrompting(state)) return state;
+  const ended = { ...state, promptSince: undefined, lastResult: result };
+  if (!admits(result)) return ended;
+  // Time spent typing the passcode is not time away.
+  const absence = state.absence && { ...state.absence, since: at };
+  return { ...ended, absence, isAdmitted: true, isPromptDue: false, hasErrand: false };
+}
+
+export function advance(state: LockState, event: LockEvent): LockState {
+  switch (event.type) {
+    case 'presence':
+      return moved(state, event.presence, event.at);
+    case 'promptStarted':
+      return { ...state, promptSince: event.at, isPromptDue: false, lastResult: undefined };
+    case 'promptEnded':
+      return answered(state, event.result, event.at);
+    case 'unlockRequested':
+      return { ...state, isPromptDue: true };
+    case 'lockRequested':
+      // No prompt follows: the owner's face would open the app again at once.
+      return { ...state, isAdmitted: false, isPromptDue: false, lastResult: undefined };
+    case 'link':
+      return { ...state, hasErrand: !state.isAdmitted || state.absence !== undefined };
+    case 'alarm':
+      return { ...state, isAlarmRinging: event.isRinging };
+  }
+}
+
+export const isPrompting = (state: LockState): boolean => state.promptSince !== undefined;
+
+export const isPromptStuck = ({ promptSince }: LockState, now: Reading): boolean =>
+  promptSince !== undefined && now.steady - promptSince.steady >= STUCK_MS;
+
+/** `covered` hides the screens but keeps them. `locked` removes them. */
+export type Access = 'open' | 'covered' | 'locked';
+
+export function accessOf(state: LockState, isEnabled: boolean): Access {
+  if (!isEnabled) return 'open';
+  if (!state.isAdmitted) return 'locked';
+  return state.presence === 'active' ? 'open' : 'covered';
+}
+
+/** A prompt would lie over a ringing alarm's Snooze and Dismiss, so it waits for them. */
+export function shouldPrompt(state: LockState, isEnabled: boolean): boolean {
+  const isFree = state.presence === 'active' && !isPrompting(state) && !state.isAlarmRinging;
+  return isFree && state.isPromptDue && accessOf(state, isEnabled) === 'locked';
+}

@@ -1,0 +1,32 @@
+import type { LockPreferences } from '@/data/device/lock';
+import { admits, isPrompting, isPromptStuck } from '@/data/lock/machine';
+import { commit, useStore } from '@/data/storage/store';
+import type { CheckFailure } from '@/lib/platform/ownerCheck';
+
+import { promptOwner, withdrawPrompt } from './prompt';
+import { readClocks, send, useLockSession } from './session';
+
+function changePreferences(changes: Partial<LockPreferences>): void {
+  commit({ lock: { ...useStore.getState().lock, ...changes } });
+}
+
+/** Resolves with the reason if the lock stays as it was. */
+export async function switchLock(enabled: boolean): Promise<CheckFailure | undefined> {
+  const result = await promptOwner(enabled ? 'turnOn' : 'turnOff');
+  if (!admits(result)) return result;
+  if (enabled && result === 'unprotected') return 'noPasscode';
+  changePreferences({ enabled });
+  return undefined;
+}
+
+export const showDetailsInNotifications = (showsDetails: boolean): void =>
+  changePreferences({ showsDetails });
+
+export const lockNow = (): void => send({ type: 'lockRequested' });
+
+export function requestUnlock(): void {
+  const session = useLockSession.getState();
+  if (isPrompting(session) && !isPromptStuck(session, readClocks())) return;
+  withdrawPrompt();
+  send({ type: 'unlockRequested' });
+}

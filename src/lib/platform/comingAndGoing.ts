@@ -1,0 +1,10 @@
+import { BackHandler, Linking } from 'react-native';
+
+/** Reports each link or file that is opened into the running app. Returns the function that stops. */
+export function onIncomingLink(listener: () => void): () => void {
+  const subscription = Linking.addEventListener('url', listener);
+  return () => subscription.remove();
+}
+
+/** Does what Android's Back does on an app's first screen. */
+export const leaveApp = (): void => BackHandler.exitApp();
