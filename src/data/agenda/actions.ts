@@ -6,6 +6,7 @@ import { commit, useStore } from '@/data/storage/store';
 
 import { withCompletion } from './completions';
 import { agendaMessages } from './messages';
+import type { AgendaItem } from './missed';
 import type { Occurrence, Outcome } from './plan';
 
 function settled(occurrence: Occurrence, outcome: Outcome | undefined): Patch {
@@ -23,23 +24,22 @@ export function settleOccurrence(occurrence: Occurrence, outcome: Outcome | unde
   commit(settled(occurrence, outcome));
 }
 
-/** A tick by the user. On a row that stands for several missed days, it clears them all. */
-export function completeOccurrence(occurrence: Occurrence, now: Date, clearsEarlier: boolean = false): void {
-  const { title, type } = occurrence.plan;
-  const outcome = { doneAt: now.toISOString(), ...(clearsEarlier && { clearsEarlier }) };
-  const verb = type.doneLabel ? currentTexts(type.doneLabel) : currentTexts(agendaMessages).done;
-  commitWithUndo(`${verb}: ${title}`, settled(occurrence, outcome));
+function settleWithUndo(item: AgendaItem, verb: string, outcome: Outcome | undefined): void {
+  // A row that stands for several missed days clears them all.
+  const recorded = outcome && item.missedCount ? { ...outcome, clearsEarlier: true } : outcome;
+  commitWithUndo(`${verb}: ${item.plan.title}`, settled(item, recorded));
 }
 
-export function skipOccurrence(occurrence: Occurrence, now: Date, clearsEarlier: boolean = false): void {
-  const outcome = { doneAt: now.toISOString(), skipped: true, ...(clearsEarlier && { clearsEarlier }) };
-  commitWithUndo(
-    `${currentTexts(agendaMessages).skipped}: ${occurrence.plan.title}`,
-    settled(occurrence, outcome),
-  );
+export function completeOccurrence(item: AgendaItem, now: Date): void {
+  const { doneLabel } = item.plan.type;
+  const verb = doneLabel ? currentTexts(doneLabel) : currentTexts(agendaMessages).done;
+  settleWithUndo(item, verb, { doneAt: now.toISOString() });
 }
 
-export function reopenOccurrence(occurrence: Occurrence): void {
-  const message = `${currentTexts(agendaMessages).reopened}: ${occurrence.plan.title}`;
-  commitWithUndo(message, settled(occurrence, undefined));
+export function skipOccurrence(item: AgendaItem, now: Date): void {
+  settleWithUndo(item, currentTexts(agendaMessages).skipped, { doneAt: now.toISOString(), skipped: true });
+}
+
+export function reopenOccurrence(item: AgendaItem): void {
+  settleWithUndo(item, currentTexts(agendaMessages).reopened, undefined);
 }

@@ -75,7 +75,11 @@ export function wholeNumber(min: number, max: number): NumberSchema<number> {
 }
 
 /** Money in minor units. */
-export const amount = (): NumberSchema<number> => wholeNumber(1, AMOUNT_LIMIT).min(1, problem('positive'));
+export const amount = (): NumberSchema<number> =>
+  wholeNumber(1, AMOUNT_LIMIT)
+    .typeError(problem('amount'))
+    .min(1, problem('positive'))
+    .max(AMOUNT_LIMIT, problem('amount'));
 
 export const currency = (): StringSchema<string> =>
   checked(anyText(), problem('currency'), (value) => /^[A-Z]{3}$/.test(value));

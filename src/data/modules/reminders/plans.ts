@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 
-import { ON_TIME, type Outcomes, type Plan, type PlanType } from '@/data/agenda/plan';
-import type { Day } from '@/lib/dates/days';
+import { ON_TIME, type Outcomes, type Pause, type Plan, type PlanType } from '@/data/agenda/plan';
+import { addDays, type Day } from '@/lib/dates/days';
 import { localDay, plannedDay, plannedTime } from '@/lib/dates/wallClock';
 import { memoEach } from '@/lib/memo';
 
@@ -26,7 +26,14 @@ const repeatingAlarmType: PlanType = { ...alarmType, whenMissed: 'lapse' };
 
 function typeOf({ kind, repeat }: Reminder): PlanType {
   if (kind === 'reminder') return reminderType;
-  return repeat ? repeatingAlarmType : alarmType;
+  // A rule that waits to be done would never come again if it lapsed.
+  return repeat && !repeat.afterDone ? repeatingAlarmType : alarmType;
+}
+
+function pausesOf({ pauses, removedDays }: Reminder): Pause[] | undefined {
+  return removedDays
+    ? removedDays.map((from) => ({ from, until: addDays(from, 1) })).concat(pauses ?? [])
+    : pauses;
 }
 
 export const planOfReminder = memoEach((reminder: Reminder, outcomes: Outcomes): Plan => ({
@@ -45,7 +52,7 @@ export const planOfReminder = memoEach((reminder: Reminder, outcomes: Outcomes):
   alerts: ON_TIME,
   followUpMinutes: reminder.keepReminding ? FOLLOW_UP_MINUTES : undefined,
   moves: reminder.moves,
-  pauses: reminder.pauses,
+  pauses: pausesOf(reminder),
   trackedFrom: reminder.repeat && (reminder.trackedFrom ?? localDay(new Date(reminder.createdAt))),
   off: reminder.off,
 }));

@@ -1,0 +1,29 @@
+import type { Snooze } from '@/data/device/alerts';
+import { addDays } from '@/lib/dates/days';
+import { localPlannedAt, type PlannedAt, plannedDay, toPlannedAt } from '@/lib/dates/wallClock';
+
+import { nextOpen, openBetween, openOn } from './occurrences';
+import type { Plan } from './plan';
+
+/** When an alarm rings next, snoozes included. */
+export function nextAlarmAt(
+  plans: readonly Plan[],
+  snoozes: readonly Snooze[],
+  now: PlannedAt,
+): PlannedAt | undefined {
+  const today = plannedDay(now);
+  let next: PlannedAt | undefined;
+  const consider = (at: PlannedAt): void => {
+    if (at > now && (next === undefined || at < next)) next = at;
+  };
+  for (const plan of plans) {
+    if (plan.kind !== 'alarm') continue;
+    for (const occurrence of [...openBetween(plan, today, today), nextOpen(plan, addDays(today, 1))]) {
+      if (occurrence) consider(toPlannedAt(occurrence.dueDay, occurrence.time));
+    }
+    for (const { planId, day, until } of snoozes) {
+      if (planId === plan.id && openOn(plan, day)) consider(localPlannedAt(new Date(until)));
+    }
+  }
+  return next;
+}

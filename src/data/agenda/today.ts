@@ -1,0 +1,93 @@
+import { addDays, type Day } from '@/lib/dates/days';
+import { type Instant, momentOf, type Time } from '@/lib/dates/wallClock';
+import { memoEach, memoLast } from '@/lib/memo';
+
+import { type AgendaItem, firstTrackedDay, overdueItems } from './missed';
+import { byDueTime, occurrenceOn, openBetween } from './occurrences';
+import type { Occurrence, Plan } from './plan';
+
+export interface TodayAgenda {
+  /** Left open on earlier days. */
+  overdue: readonly AgendaItem[];
+  timed: readonly Occurrence[];
+  untimed: readonly Occurrence[];
+  /** Today's settled occurrences, and other days' that were settled today. */
+  settled: readonly Occurrence[];
+  /** Later days' occurrences whose type asks for a preview. */
+  coming: readonly Occurrence[];
+}
+
+interface DaySpan {
+  day: Day;
+  begins: Instant;
+  ends: Instant;
+}
+
+const spanOf = memoLast((day: Day): DaySpan => ({
+  day,
+  begins: momentOf(day).toISOString(),
+  ends: momentOf(addDays(day, 1)).toISOString(),
+}));
+
+function settledOn(plan: Plan, { day: today, begins, ends }: DaySpan): Occurrence[] {
+  const settled: Occurrence[] = [];
+  for (const [day, { doneAt }] of plan.outcomes) {
+    const dueDay = plan.moves ? occurrenceOn(plan, day).dueDay : day;
+    const isOwn = plan.repeat !== undefined || day === plan.start;
+    if (isOwn && (dueDay === today || (doneAt >= begins && doneAt < ends)))
+      settled.push(occurrenceOn(plan, day));
+  }
+  return settled;
+}
+
+const shareOf = memoEach((plan: Plan, span: DaySpan) => ({
+  overdue: overdueItems(plan, span.day),
+  open: openBetween(plan, span.day, addDays(span.day, plan.type.preview?.days ?? 0)),
+  settled: settledOn(plan, span),
+}));
+
+/** Most plans are single dates that are long done or far ahead. This spares them the cache. */
+function isOutOfSight({ repeat, start, outcomes, type }: Plan, { day, begins }: DaySpan): boolean {
+  if (repeat || start === day) return false;
+  const outcome = outcomes.get(start);
+  return outcome ? outcome.doneAt < begins : start > day && !type.preview;
+}
+
+export function todayAgenda(plans: readonly Plan[], today: Day): TodayAgenda {
+  const span = spanOf(today);
+  const [overdue, open, settled]: [AgendaItem[], Occurrence[], Occurrence[]] = [[], [], []];
+  for (const plan of plans) {
+    if (isOutOfSight(plan, span)) continue;
+    const share = shareOf(plan, span);
+    for (const item of share.overdue) overdue.push(item);
+    for (const occurrence of share.open) open.push(occurrence);
+    for (const occurrence of share.settled) settled.push(occurrence);
+  }
+  open.sort(byDueTime);
+  return {
+    overdue: overdue.sort(byDueTime),
+    timed: open.filter(({ dueDay, time }) => dueDay === today && time),
+    untimed: open.filter(({ dueDay, time }) => dueDay === today && !time),
+    settled: settled.sort(byDueTime),
+    coming: open.filter(({ dueDay }) => dueDay > today),
+  };
+}
+
+export interface TodaySummary {
+  due: number;
+  overdue: number;
+  /** How many of `timed` lie before the "now" line. Each counts as due and as overdue. */
+  passed: number;
+}
+
+export function summarize({ overdue, timed, untimed }: TodayAgenda, now: Time): TodaySummary {
+  const passed = timed.filter(({ time = now }) => time < now).length;
+  return { due: timed.length + untimed.length, overdue: overdue.length + passed, passed };
+}
+
+/** Whether to mark an item as overdue. One that lapses is so only on its own day. */
+export function isLate({ plan, dueDay, time, outcome }: Occurrence, today: Day, now: Time): boolean {
+  if (outcome) return false;
+  if (dueDay === today) return time !== undefined && time < now;
+  return dueDay < today && plan.type.whenMissed !== 'lapse' && dueDay >= firstTrackedDay(plan);
+}

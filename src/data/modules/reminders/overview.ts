@@ -1,0 +1,54 @@
+import { outcomesOf } from '@/data/agenda/completions';
+import { type AgendaItem, overdueItems } from '@/data/agenda/missed';
+import { nextOpen, occurrenceOn } from '@/data/agenda/occurrences';
+import type { Plan } from '@/data/agenda/plan';
+import type { Records } from '@/data/registry';
+import type { Day } from '@/lib/dates/days';
+import { memoEach } from '@/lib/memo';
+import { ascending, descending } from '@/lib/order';
+
+import { planOfReminder } from './plans';
+import type { Reminder } from './schema';
+
+export const STANDINGS = ['overdue', 'upcoming', 'off', 'finished'] as const;
+
+export type Standing = (typeof STANDINGS)[number];
+
+interface Placing {
+  standing: Standing;
+  /** The next occurrence or, when there is none, one that stands for the reminder. */
+  item: AgendaItem;
+  sortKey: string;
+}
+
+export interface OverviewRow extends Placing {
+  id: string;
+  reminder: Reminder;
+}
+
+const placingOf = memoEach((plan: Plan, today: Day): Placing => {
+  const next = nextOpen(plan, today);
+  const overdue = next ? undefined : overdueItems(plan, today)[0];
+  const item = next ?? overdue ?? occurrenceOn(plan, plan.start);
+  const standing = next ? 'upcoming' : overdue ? 'overdue' : plan.off ? 'off' : 'finished';
+  return { standing, item, sortKey: `${item.dueDay}T${item.time ?? '24'}` };
+});
+
+/** Every reminder once, by its next occurrence. Finished ones come latest first. */
+export function overview(
+  { reminders, completions }: Pick<Records, 'reminders' | 'completions'>,
+  today: Day,
+): Record<Standing, OverviewRow[]> {
+  const groups: Record<Standing, OverviewRow[]> = { overdue: [], upcoming: [], off: [], finished: [] };
+  for (const reminder of reminders) {
+    const { standing, item, sortKey } = placingOf(
+      planOfReminder(reminder, outcomesOf(completions, reminder.id)),
+      today,
+    );
+    groups[standing].push({ id: reminder.id, reminder, standing, item, sortKey });
+  }
+  for (const standing of STANDINGS) {
+    groups[standing].sort((standing === 'finished' ? descending : ascending)((row) => row.sortKey));
+  }
+  return groups;
+}
