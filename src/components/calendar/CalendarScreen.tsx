@@ -1,5 +1,73 @@
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import { AgendaRow } from '@/components/agenda/AgendaRow';
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { usePlans } from '@/components/hooks/usePlans';
+import { shellMessages } from '@/components/shell/messages';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
+import { CardList, Fixture, section } from '@/components/ui/CardList';
+import { Title } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { occurrencesOn } from '@/data/agenda/calendar';
+import { type Occurrence, occurrenceKey } from '@/data/agenda/plan';
+import { isLate } from '@/data/agenda/today';
+import { useClock } from '@/data/services/clock';
+import type { Day } from '@/lib/dates/days';
+import { formatDay } from '@/lib/dates/format';
+
+import { addReminderOn } from './DayCell';
+import { calendarMessages } from './messages';
+import { MonthCard } from './MonthCard';
+
+function useRowsOf(day: Day): (Occurrence | Fixture)[] {
+  const t = useTexts(calendarMessages);
+  const date = formatDay(day, 'heading', useModuleContext().locale);
+  const items = occurrencesOn(usePlans(), day);
+  const empty = new Fixture('empty', <AppText tone="textSecond">{t.empty}</AppText>);
+  const action = (
+    <IconButton
+      icon={Plus}
+      label={t.addOn(date)}
+      tone="blue"
+      edge
+      onPress={() => addReminderOn(day)}
+      testID="calendar-add"
+    />
+  );
+  return section<Occurrence | Fixture>(date, items.length > 0 ? items : [empty], {
+    key: 'day',
+    tone: 'blue',
+    action,
+  });
+}
 
 export function CalendarScreen(): ReactNode {
-  return null;
+  const t = useTexts(shellMessages);
+  const { today } = useModuleContext();
+  const now = useClock((clock) => clock.time);
+  // Until a day is chosen, the selection follows today over midnight.
+  const [chosen, choose] = useState<Day>();
+  const selected = chosen ?? today;
+  // The grid answers a tap first; the day's rows follow.
+  const listDay = useDeferredValue(selected);
+  return (
+    <Screen inTabs>
+      <CardList
+        rows={useRowsOf(listDay)}
+        keyOf={occurrenceKey}
+        renderRow={(item) => (
+          <AgendaRow item={item} listDay={listDay} isLate={isLate(item, today, now)} name="calendar" />
+        )}
+        firstRows={6}
+        header={
+          <>
+            <Title title={t.tabs.calendar} />
+            <MonthCard selected={selected} onSelect={choose} />
+          </>
+        }
+      />
+    </Screen>
+  );
 }

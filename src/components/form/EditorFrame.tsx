@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { type Href, router, useNavigation } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
@@ -29,6 +29,8 @@ interface Props<Values> {
   onDelete?(): Outcome;
   /** The record can alert: warn when it will not, and ask for permission at the first save. */
   alerts?: boolean;
+  /** Opens after a save, in place of going back. */
+  next?: Href;
   children: ReactNode;
 }
 
@@ -55,6 +57,7 @@ export function EditorFrame<Values>({
   onSave,
   onDelete,
   alerts,
+  next,
   children,
 }: Props<Values>): ReactNode {
   const layout = useLayout();
@@ -72,7 +75,8 @@ export function EditorFrame<Values>({
       return false;
     }
     dropDraft(form.key);
-    goBack();
+    if (next) router.replace(next);
+    else goBack();
     return true;
   };
 

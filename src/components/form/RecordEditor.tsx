@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { type Href, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useTexts } from '@/components/hooks/context';
@@ -27,13 +27,15 @@ interface Props<Name extends EntityName> {
   /** Replaces the plain save. `false` keeps the editor open. */
   onSave?(record: RecordOf<Name>, previous: RecordOf<Name> | undefined): Promise<boolean> | boolean | void;
   alerts?: boolean;
+  /** A parent's own screen, which opens once a new one is saved. */
+  pageOf?(id: string): Href;
   children(form: Form<RecordOf<Name>>, isNew: boolean): ReactNode;
 }
 
 function LoadedEditor<Name extends EntityName>(
   props: Props<Name> & { previous?: RecordOf<Name> },
 ): ReactNode {
-  const { collection, title, blank, nameOf, onSave, alerts, children, previous } = props;
+  const { collection, title, blank, nameOf, onSave, alerts, pageOf, children, previous } = props;
   const t = useTexts(formMessages);
   const common = useTexts(commonMessages);
   const { keyOf, schema } = collections[collection];
@@ -56,6 +58,7 @@ function LoadedEditor<Name extends EntityName>(
       title={title}
       form={form}
       alerts={alerts}
+      next={previous ? undefined : pageOf?.(keyOf(form.values))}
       onSave={(record) => (onSave ? onSave(record, previous) : saveRecord(collection, record))}
       onDelete={previous && remove}
     >

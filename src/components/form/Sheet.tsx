@@ -37,7 +37,7 @@ export function Sheet({ title, footer, children }: Props): ReactNode {
         <AppText variant="heading" role="heading" aria-level={1} style={layout.fill}>
           {title}
         </AppText>
-        <IconButton icon={X} label={t.close} onPress={goBack} style={styles.close} testID="editor-close" />
+        <IconButton icon={X} label={t.close} onPress={goBack} edge testID="editor-close" />
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -64,4 +64,4 @@ export function MissingRecord({ title }: { title: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ close: { marginRight: -space.sm }, footer: { gap: space.sm } });
+const styles = StyleSheet.create({ footer: { gap: space.sm } });

@@ -71,7 +71,7 @@ function readWholeNumber(text: string): number | undefined {
 }
 
 export function NumberField<Value extends number | undefined>(
-  props: FieldProps<Value> & { label: string },
+  props: FieldProps<Value> & { label: string; placeholder?: string },
 ): ReactNode {
   const { value, onChange, ...rest } = props;
   const [typed, setTyped] = useState('');

@@ -27,8 +27,10 @@ interface Options<Values> {
   key: string;
   initial: Values;
   /** Usually `problemsOf` with the record's schema. */
-  check(values: Values): Record<string, Problem | string>;
+  check?(values: Values): Record<string, Problem | string>;
 }
+
+const noProblems = (): Record<string, Problem> => ({});
 
 function trimmed<Values>(values: Values): Values {
   const entries = Object.entries(values as object).filter(([, value]) => value !== undefined);
@@ -38,7 +40,7 @@ function trimmed<Values>(values: Values): Values {
 }
 
 /** An editor's state. Changes wait in the draft store, so that they outlive the lock. */
-export function useForm<Values>({ key, initial, check }: Options<Values>): Form<Values> {
+export function useForm<Values>({ key, initial, check = noProblems }: Options<Values>): Form<Values> {
   const { language } = useLocale();
   const [opened] = useState(initial);
   const [wasSubmitted, setWasSubmitted] = useState(false);

@@ -40,6 +40,8 @@ interface IconButtonProps extends TouchableProps {
   label: string;
   tone?: Tone;
   filled?: boolean;
+  /** It ends a row: the icon, not its wider target, lines up with the margin. */
+  edge?: boolean;
 }
 
 export function IconButton({
@@ -47,12 +49,13 @@ export function IconButton({
   label,
   tone = 'textSecond',
   filled,
+  edge,
   style,
   ...rest
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={[styles.button, style]} {...rest}>
+    <Touchable aria-label={label} style={[styles.button, edge && styles.edge, style]} {...rest}>
       <Icon icon={icon} tone={tone} filled={filled} size={size.icon + 2} />
     </Touchable>
   );
@@ -68,5 +71,6 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   primary: { backgroundColor: colors.blue },
   secondary: { backgroundColor: colors.chip, borderWidth: 1, borderColor: colors.hairline },
+  edge: { marginRight: space.xs - space.md },
   label: { flexShrink: 1 },
 }));

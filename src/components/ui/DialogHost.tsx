@@ -18,11 +18,23 @@ import { Touchable } from './Touchable';
 
 const cancel = (): void => closeDialog();
 
-function Option({ value, label, icon, warns, testID }: DialogOption<unknown>): ReactNode {
+function Option({
+  value,
+  label,
+  icon,
+  warns,
+  testID,
+  isHalf,
+}: DialogOption<unknown> & { isHalf?: boolean }): ReactNode {
   const styles = useStyles();
   const tone = warns ? 'olive' : 'blue';
   return (
-    <Touchable feedback="dim" onPress={() => closeDialog(value)} style={styles.option} testID={testID}>
+    <Touchable
+      feedback="dim"
+      onPress={() => closeDialog(value)}
+      style={[styles.option, isHalf && styles.half]}
+      testID={testID}
+    >
       {icon && <Icon icon={icon} tone={tone} />}
       <AppText variant="strong" tone={icon && !warns ? 'text' : tone} centered={!icon} style={styles.label}>
         {label}
@@ -54,9 +66,11 @@ export function DialogHost(): ReactNode {
           </AppText>
           {dialog.message ? <AppText tone="textSecond">{dialog.message}</AppText> : null}
         </View>
-        {dialog.options.map((option) => (
-          <Option key={option.label} {...option} />
-        ))}
+        <View style={styles.options}>
+          {dialog.options.map((option) => (
+            <Option key={option.label} {...option} isHalf={dialog.inColumns} />
+          ))}
+        </View>
       </ScrollView>
       <Button kind="link" label={dialog.cancelLabel ?? t.cancel} onPress={cancel} testID="dialog-cancel" />
     </Overlay>
@@ -66,7 +80,10 @@ export function DialogHost(): ReactNode {
 const useStyles = themedStyles(({ colors }) => ({
   content: { gap: space.sm, paddingVertical: space.sm },
   question: { gap: space.xs, marginBottom: space.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, flexBasis: '45%', gap: space.sm, paddingHorizontal: space.sm },
   option: {
+    flexBasis: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

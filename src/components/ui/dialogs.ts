@@ -17,6 +17,8 @@ export interface Question<Value> {
   message?: string;
   options: readonly DialogOption<Value>[];
   cancelLabel?: string;
+  /** Many short options fit in two columns. */
+  inColumns?: boolean;
 }
 
 interface OpenDialog extends Question<unknown> {

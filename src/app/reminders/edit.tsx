@@ -1,0 +1,1 @@
+export { ReminderEditor as default } from '@/components/reminders/ReminderEditor';

@@ -1,0 +1,1 @@
+export { MoveEditor as default } from '@/components/reminders/MoveEditor';

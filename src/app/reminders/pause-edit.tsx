@@ -1,0 +1,1 @@
+export { PauseEditor as default } from '@/components/reminders/PauseEditor';

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
+import { useClock } from '@/data/services/clock';
+import { formatDay } from '@/lib/dates/format';
+import type { Time } from '@/lib/dates/wallClock';
+import { commonMessages } from '@/lib/i18n/common';
+import { upperCase } from '@/lib/i18n/messages';
+import { space } from '@/theme/tokens';
+
+import { dashboardMessages } from './messages';
+import { chooseTypeToAdd } from './typeChooser';
+
+function partOfDay(time: Time): keyof typeof dashboardMessages.en.greetings {
+  if (time < '05:00' || time >= '23:00') return 'night';
+  if (time < '12:00') return 'morning';
+  return time < '18:00' ? 'afternoon' : 'evening';
+}
+
+export function Greeting(): ReactNode {
+  const t = useTexts(dashboardMessages);
+  const common = useTexts(commonMessages);
+  const { today, locale } = useModuleContext();
+  const part = useClock((clock) => partOfDay(clock.time));
+  return (
+    <View style={styles.block}>
+      <View style={styles.row}>
+        <AppText variant="section" tone="textSecond" style={styles.text} testID="today-date">
+          {upperCase(formatDay(today, 'heading', locale), locale.language)}
+        </AppText>
+        <IconButton
+          icon={List}
+          label={t.allReminders}
+          onPress={() => router.push('/reminders')}
+          testID="open-reminders"
+        />
+        <IconButton
+          icon={Search}
+          label={common.search}
+          onPress={() => router.push('/search')}
+          testID="open-search"
+        />
+      </View>
+      <View style={styles.row}>
+        <AppText variant="title" role="heading" aria-level={1} style={styles.text}>
+          {t.greetings[part]}
+        </AppText>
+        <IconButton
+          icon={Plus}
+          label={common.add}
+          tone="blue"
+          onPress={chooseTypeToAdd}
+          testID="dashboard-add"
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { marginTop: -space.sm, marginRight: -space.md + space.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+});

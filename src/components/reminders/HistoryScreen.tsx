@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import History from 'lucide-react-native/icons/history';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { usePlans } from '@/components/hooks/usePlans';
+import { CardList } from '@/components/ui/CardList';
+import { ask } from '@/components/ui/dialogs';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { settleOccurrence } from '@/data/agenda/actions';
+import { correctedOutcome, historyOf, STATUSES, statusOf } from '@/data/agenda/history';
+import { agendaMessages } from '@/data/agenda/messages';
+import { type Occurrence, occurrenceKey } from '@/data/agenda/plan';
+import { reportFailure } from '@/data/services/notices';
+import { formatWhen } from '@/lib/dates/format';
+import { caption } from '@/lib/i18n/messages';
+
+import { reminderMessages } from './messages';
+
+const ICONS = { done: Check, skipped: SkipForward, missed: CircleDashed };
+
+function HistoryRow({ occurrence }: { occurrence: Occurrence }): ReactNode {
+  const words = useTexts(agendaMessages);
+  const { today, locale } = useModuleContext();
+  const status = statusOf(occurrence);
+  const when = formatWhen(occurrence.dueDay, occurrence.time, today, locale);
+  const correct = async (): Promise<void> => {
+    const options = STATUSES.map((value) => ({
+      value,
+      label: words[value],
+      icon: ICONS[value],
+      testID: `status-${value}`,
+    }));
+    const chosen = await ask({ title: when, options });
+    if (chosen) settleOccurrence(occurrence, correctedOutcome(occurrence, chosen));
+  };
+  return (
+    <Row
+      icon={ICONS[status]}
+      title={when}
+      value={words[status]}
+      valueTone={status === 'done' ? 'blue' : 'textThird'}
+      onPress={() => correct().catch(reportFailure)}
+      testID="history-row"
+    />
+  );
+}
+
+export function HistoryScreen(): ReactNode {
+  const t = useTexts(reminderMessages);
+  const { today } = useModuleContext();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const plan = usePlans().find((candidate) => candidate.id === id);
+  return (
+    <Screen>
+      <CardList
+        rows={plan ? historyOf(plan, today) : []}
+        keyOf={occurrenceKey}
+        renderRow={(occurrence) => <HistoryRow occurrence={occurrence} />}
+        header={<Header title={t.history} subtitle={caption(plan?.title, t.historySubtitle)} />}
+        empty={<EmptyState icon={History} title={t.historyEmpty} hint={t.historyHint} />}
+      />
+    </Screen>
+  );
+}
