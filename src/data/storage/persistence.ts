@@ -1,5 +1,8 @@
-/** Starts loading if need be, and resolves once the store holds the saved state. */
-export async function whenLoaded(): Promise<void> {}
+import { keyValueStore } from '@/lib/platform/keyValue';
 
-/** Resolves once every change made so far is stored. */
-export async function flushStore(): Promise<void> {}
+import { createPersistence } from './createPersistence';
+import { useStore } from './store';
+
+export const persistence = createPersistence(keyValueStore, useStore);
+
+export const { whenLoaded, flushStore, useStorageStatus } = persistence;

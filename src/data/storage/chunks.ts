@@ -1,0 +1,77 @@
+import type { Work } from './slices';
+
+/** In characters. Small enough that a tick writes little, large enough that launch reads few. */
+export const CHUNK_LENGTH = 30_000;
+
+/** At three bytes a character, this still fits the 2 MB row that Android can read back. */
+export const RECORD_LENGTH_LIMIT = 400_000;
+
+/** A run of one collection's records. It is written once, under an id that is never used again. */
+export interface Chunk {
+  id: number;
+  items: readonly object[];
+  /** Of its JSON. */
+  length: number;
+}
+
+/** Takes a new chunk's JSON, and returns its id. */
+type AddChunk = (text: string) => number;
+
+function* pack(items: readonly object[], add: AddChunk): Work<Chunk[]> {
+  const chunks: Chunk[] = [];
+  let texts: string[] = [];
+  let length = 0;
+  const close = (end: number): void => {
+    chunks.push({ id: add(`[${texts.join(',')}]`), items: items.slice(end - texts.length, end), length });
+    texts = [];
+    length = 0;
+  };
+  for (let index = 0; index < items.length; index++) {
+    const text = JSON.stringify(items[index]);
+    if (text.length > RECORD_LENGTH_LIMIT) throw new Error('A record is too large to store.');
+    if (length > 0 && length + text.length > CHUNK_LENGTH) {
+      close(index);
+      yield;
+    }
+    texts.push(text);
+    length += text.length + 1;
+  }
+  if (length > 0) close(items.length);
+  return chunks;
+}
+
+function standsAt({ items: held }: Chunk, items: readonly object[], start: number): boolean {
+  for (let offset = 0; offset < held.length; offset++) {
+    if (held[offset] !== items[start + offset]) return false;
+  }
+  return true;
+}
+
+const isSmall = (chunk: Chunk | undefined): chunk is Chunk => !!chunk && chunk.length < CHUNK_LENGTH / 3;
+
+/** Divides the records into chunks. A stored chunk whose records are all unchanged is used again. */
+export function* rechunk(stored: readonly Chunk[], items: readonly object[], add: AddChunk): Work<Chunk[]> {
+  const byFirstItem = new Map<object | undefined, Chunk>(stored.map((chunk) => [chunk.items[0], chunk]));
+  const chunks: Chunk[] = [];
+  let changedFrom = 0;
+
+  function* packChanged(end: number): Work<void> {
+    if (changedFrom === end) return;
+    // Taking in a small neighbour keeps additions from leaving a chunk each.
+    const neighbour = isSmall(chunks.at(-1)) ? chunks.pop() : undefined;
+    chunks.push(...(yield* pack(items.slice(changedFrom - (neighbour?.items.length ?? 0), end), add)));
+  }
+
+  for (let index = 0; index < items.length;) {
+    const chunk = byFirstItem.get(items[index]);
+    if (chunk && standsAt(chunk, items, index)) {
+      if (changedFrom < index) yield* packChanged(index);
+      chunks.push(chunk);
+      changedFrom = index += chunk.items.length;
+    } else {
+      index++;
+    }
+  }
+  yield* packChanged(items.length);
+  return chunks;
+}

@@ -1,0 +1,140 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import { messageOf } from '@/lib/errors';
+import type { KeyValueStore } from '@/lib/platform/keyValueTypes';
+
+import { createRepository } from './repository';
+import { initialState, type State } from './store';
+import { NewerDataError } from './storedFormat';
+
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+export interface StorageStatus {
+  phase: 'loading' | 'ready' | 'otherTab' | 'unreadable' | 'newer';
+  /** Why loading failed or, once ready, why the latest changes are not stored yet. */
+  failure?: string;
+}
+
+export interface Persistence {
+  useStorageStatus: UseBoundStore<StoreApi<StorageStatus>>;
+  /** Starts loading if need be, and resolves once the store holds the saved state. It never rejects. */
+  whenLoaded(): Promise<void>;
+  /** Loads again after a failure. */
+  retryLoading(): Promise<void>;
+  /** Resolves once every change made so far is stored, and rejects if one cannot be. */
+  flushStore(): Promise<void>;
+  /** Stores the changes first and shows them after, so that a failure changes nothing. */
+  replaceStored(changes: Partial<State>): Promise<void>;
+  /** Resolves once no trace of replaced or deleted records is stored. */
+  purgeStore(): Promise<void>;
+}
+
+/** Keeps a key-value store in step with the app's store. */
+export function createPersistence(keyValues: KeyValueStore, store: StoreApi<State>): Persistence {
+  const useStorageStatus = create<StorageStatus>(() => ({ phase: 'loading' }));
+  const repository = createRepository(keyValues);
+  const phase = (): StorageStatus['phase'] => useStorageStatus.getState().phase;
+  const setStatus = (status: StorageStatus): void => useStorageStatus.setState(status, true);
+
+  let loaded: Promise<void> | undefined;
+  let announceLoaded: (() => void) | undefined;
+  let saved: State | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let retryMs = FIRST_RETRY_MS;
+  let lastJob: Promise<unknown> = Promise.resolve();
+
+  function inTurn(job: () => Promise<void>): Promise<void> {
+    const result = lastJob.then(job, job);
+    lastJob = result;
+    return result;
+  }
+
+  function saveAfter(delayMs: number): void {
+    // A failure is shown through the status, and tried again.
+    timer ??= setTimeout(() => void Promise.allSettled([flushStore()]), delayMs);
+  }
+
+  function becomeReady(state: State): void {
+    saved = state;
+    store.subscribe(() => saveAfter(0));
+    if (store.getState() !== state) saveAfter(0);
+    setStatus({ phase: 'ready' });
+    announceLoaded?.();
+  }
+
+  async function load(): Promise<void> {
+    if (phase() === 'ready') return;
+    try {
+      await keyValues.claim(() => setStatus({ phase: 'otherTab' }));
+      const state = await repository.load();
+      if (state) store.setState(state, true);
+      becomeReady(state ?? initialState);
+    } catch (error) {
+      setStatus({
+        phase: error instanceof NewerDataError ? 'newer' : 'unreadable',
+        failure: messageOf(error),
+      });
+    }
+  }
+
+  /** Unused chunks harm nothing, and those that stay go with the next sweep. */
+  const sweepAside = (): void => void Promise.allSettled([repository.sweep()]);
+
+  async function saveChanges(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+    const state = store.getState();
+    if (phase() !== 'ready' || state === saved) return;
+    try {
+      await repository.save(state);
+    } catch (error) {
+      saved = undefined;
+      setStatus({ phase: 'ready', failure: messageOf(error) });
+      saveAfter(retryMs);
+      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+      throw error;
+    }
+    saved = state;
+    retryMs = FIRST_RETRY_MS;
+    if (useStorageStatus.getState().failure !== undefined) setStatus({ phase: 'ready' });
+    sweepAside();
+  }
+
+  async function replace(changes: Partial<State>): Promise<void> {
+    const isRecovering = phase() === 'unreadable';
+    if (isRecovering) {
+      await keyValues.claim(() => setStatus({ phase: 'otherTab' }));
+      await repository.abandonStored();
+    } else if (phase() !== 'ready') {
+      throw new Error('The stored data is not open.');
+    }
+    const state = { ...store.getState(), ...changes };
+    try {
+      await repository.save(state, { readsBack: true });
+    } catch (error) {
+      // The failed write may have been stored after all, so the present state is written again.
+      saved = undefined;
+      if (!isRecovering) await Promise.allSettled([saveChanges()]);
+      throw error;
+    }
+    store.setState(changes);
+    if (isRecovering) becomeReady(state);
+    sweepAside();
+  }
+
+  const flushStore = (): Promise<void> => (phase() === 'ready' ? inTurn(saveChanges) : Promise.resolve());
+
+  return {
+    useStorageStatus,
+    flushStore,
+    whenLoaded: () =>
+      (loaded ??= new Promise((resolve) => {
+        announceLoaded = resolve;
+        lastJob = load();
+      })),
+    retryLoading: () => inTurn(load),
+    replaceStored: (changes) => inTurn(() => replace(changes)),
+    purgeStore: () => inTurn(repository.sweep),
+  };
+}

@@ -1,0 +1,20 @@
+const SLICE_MS = 50;
+
+/** Work that can be interrupted. It yields the fraction that is done, where it knows it. */
+export type Work<Result> = Generator<number | undefined, Result, void>;
+
+/** Runs long work in slices, so that the screen draws and answers in between. Short work never waits. */
+export async function inSlices<Result>(
+  work: Work<Result>,
+  onProgress?: (fraction: number) => void,
+): Promise<Result> {
+  let sliceStart = performance.now();
+  for (;;) {
+    const step = work.next();
+    if (step.done) return step.value;
+    if (performance.now() - sliceStart < SLICE_MS) continue;
+    if (step.value !== undefined) onProgress?.(step.value);
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceStart = performance.now();
+  }
+}
