@@ -1,5 +1,20 @@
 import type { ReactNode } from 'react';
 
+import { useTexts } from '@/components/hooks/context';
+import { Banner } from '@/components/ui/Banner';
+import { reportFailure } from '@/data/services/notices';
+import { flushStore, useStorageStatus } from '@/data/storage/persistence';
+import { commonMessages } from '@/lib/i18n/common';
+
+import { storageMessages } from './messages';
+
+function UnsavedBanner(): ReactNode {
+  const t = useTexts(storageMessages);
+  const common = useTexts(commonMessages);
+  const action = { label: common.tryAgain, onPress: () => flushStore().catch(reportFailure) };
+  return <Banner message={t.unsaved} action={action} testID="storage-banner" />;
+}
+
 export function StorageBanner(): ReactNode {
-  return null;
+  return useStorageStatus((status) => status.failure !== undefined) && <UnsavedBanner />;
 }

@@ -1,3 +1,40 @@
+import { useClock } from '@/data/services/clock';
+import { reportFailure } from '@/data/services/notices';
+import { flushStore } from '@/data/storage/persistence';
+import { commit, useStore } from '@/data/storage/store';
+import { lifecycle } from '@/lib/platform/lifecycle';
+
+import { backups } from '.';
+import { countRecords } from './rules';
+
+/** Leaves launch and resume to the screens. */
+const UPKEEP_DELAY_MS = 10_000;
+
+/** Away from the screen, timers stop and the app can be killed. A failure shows in the storage banner. */
+function saveIfAway(): void {
+  if (lifecycle.current() !== 'active') void Promise.allSettled([flushStore()]);
+}
+
+function upkeep(): void {
+  const state = useStore.getState();
+  if (!state.backups.recordsSince && countRecords(state) > 0) {
+    commit({ backups: { ...state.backups, recordsSince: new Date().toISOString() } });
+  }
+  backups.upkeep().catch(reportFailure);
+}
+
 export function startBackups(): () => void {
-  return () => undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const planUpkeep = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(upkeep, UPKEEP_DELAY_MS);
+  };
+  planUpkeep();
+  const stops = [
+    useStore.subscribe(saveIfAway),
+    lifecycle.subscribe((presence) => (presence === 'active' ? planUpkeep() : saveIfAway())),
+    useClock.subscribe((clock, before) => clock.today !== before.today && planUpkeep()),
+    () => clearTimeout(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

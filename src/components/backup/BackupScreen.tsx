@@ -1,0 +1,54 @@
+import { useNavigation } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useEffect } from 'react';
+
+import { useTexts } from '@/components/hooks/context';
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/dialogs';
+import { Header } from '@/components/ui/Header';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { SettingsCard } from '@/components/ui/SettingsCard';
+import { backups, useBackups } from '@/data/services/backups';
+
+import { LastBackup } from './LastBackup';
+import { backupMessages } from './messages';
+import { RestoreSources } from './RestoreSources';
+import { fillsScreen, StepCard } from './StepCard';
+
+export function BackupScreen(): ReactNode {
+  const t = useTexts(backupMessages);
+  const navigation = useNavigation();
+  const step = useBackups((state) => state.step);
+
+  // Leaving closes a preview or a result. The lock, which only unmounts the screen, does not.
+  useEffect(() => navigation.addListener('beforeRemove', backups.dismiss), [navigation]);
+
+  const erase = async (): Promise<void> => {
+    if (await confirm({ title: t.eraseQuestion, message: t.eraseHint, confirmLabel: t.erase })) {
+      await backups.eraseAll();
+    }
+  };
+
+  return (
+    <ScrollScreen testID="backup-screen">
+      <Header title={t.title} subtitle={t.subtitle} />
+      <StepCard step={step} />
+      {!fillsScreen(step) && (
+        <>
+          <SettingsCard title={t.backup} caption={t.backupHint}>
+            <LastBackup />
+            <Button
+              label={t.create}
+              icon={Share}
+              onPress={() => backups.createBackup()}
+              testID="backup-create"
+            />
+          </SettingsCard>
+          <RestoreSources />
+          <Button kind="warning" label={t.erase} icon={Trash} onPress={erase} testID="erase-all" />
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

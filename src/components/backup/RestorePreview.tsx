@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale, useTexts } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Hairline } from '@/components/ui/Card';
+import { SettingsCard } from '@/components/ui/SettingsCard';
+import { collectionNames, collections } from '@/data/registry';
+import { backups } from '@/data/services/backups';
+import { countRecords } from '@/data/services/backups/rules';
+import type { Backup } from '@/data/storage/backup/format';
+import { type State, useStore } from '@/data/storage/store';
+import { formatDay, formatTime } from '@/lib/dates/format';
+import { localDay, localTime } from '@/lib/dates/wallClock';
+import { commonMessages } from '@/lib/i18n/common';
+import { space } from '@/theme/tokens';
+
+import { backupMessages } from './messages';
+
+interface CountsProps {
+  label: string;
+  inBackup: number;
+  present: number;
+  variant?: 'body' | 'strong';
+  testID: string;
+}
+
+function Counts({ label, inBackup, present, variant, testID }: CountsProps): ReactNode {
+  const t = useTexts(backupMessages);
+  const { language } = useLocale();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t.counts(label, inBackup, present)}
+      style={styles.row}
+      testID={testID}
+    >
+      <AppText variant={variant} style={styles.label}>
+        {label}
+      </AppText>
+      <AppText variant="strong" tone={inBackup < present ? 'olive' : 'text'} style={styles.count}>
+        {inBackup.toLocaleString(language)}
+      </AppText>
+      <AppText tone="textSecond" style={styles.count}>
+        {present.toLocaleString(language)}
+      </AppText>
+    </View>
+  );
+}
+
+export function RestorePreview({ backup, salvaged }: { backup: Backup; salvaged?: State }): ReactNode {
+  const t = useTexts(backupMessages);
+  const common = useTexts(commonMessages);
+  const locale = useLocale();
+  const present = useStore((state) => salvaged ?? state);
+  const { records } = backup;
+  const madeAt = new Date(backup.createdAt);
+  const when = `${formatDay(localDay(madeAt), 'date', locale)}, ${formatTime(localTime(madeAt), locale)}`;
+  return (
+    <SettingsCard title={t.previewTitle} caption={t.madeAt(when)}>
+      <View style={styles.table} testID="restore-preview">
+        <View aria-hidden style={[styles.row, styles.headings]}>
+          {[t.inBackup, t.present].map((heading) => (
+            <AppText key={heading} variant="caption" tone="textSecond" style={styles.count}>
+              {heading}
+            </AppText>
+          ))}
+        </View>
+        {collectionNames
+          .filter((name) => records[name].length + present[name].length > 0)
+          .map((name) => (
+            <Counts
+              key={name}
+              label={collections[name].label[locale.language]}
+              inBackup={records[name].length}
+              present={present[name].length}
+              testID={`restore-count-${name}`}
+            />
+          ))}
+        <Hairline />
+        <Counts
+          label={t.total}
+          inBackup={countRecords(records)}
+          present={countRecords(present)}
+          variant="strong"
+          testID="restore-total"
+        />
+      </View>
+      <AppText tone="textSecond">{t.previewHint}</AppText>
+      <Button label={t.confirm} onPress={() => backups.confirmRestore(salvaged)} testID="restore-confirm" />
+      <Button kind="link" label={common.cancel} onPress={backups.dismiss} testID="restore-cancel" />
+    </SettingsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  headings: { justifyContent: 'flex-end' },
+  label: { flex: 1 },
+  count: { minWidth: '20%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,55 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { useLocale, useTexts, useToday } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { SettingsCard } from '@/components/ui/SettingsCard';
+import { backups, useBackups } from '@/data/services/backups';
+import { reportFailure } from '@/data/services/notices';
+import { formatInstant } from '@/lib/dates/format';
+
+import { backupMessages } from './messages';
+
+const ICONS = { weekly: CalendarClock, safety: ShieldCheck };
+
+/** A file of the user's, or a copy that the app made. */
+export function RestoreSources(): ReactNode {
+  const t = useTexts(backupMessages);
+  const locale = useLocale();
+  const today = useToday();
+  const copies = useBackups((state) => state.copies);
+  useEffect(() => void backups.refreshCopies().catch(reportFailure), []);
+  return (
+    <>
+      <SettingsCard title={t.restore} caption={t.restoreHint}>
+        <Button
+          kind="secondary"
+          label={t.chooseFile}
+          icon={FolderOpen}
+          onPress={backups.previewPicked}
+          testID="backup-restore"
+        />
+      </SettingsCard>
+      <SettingsCard title={t.copies} caption={t.copiesHint}>
+        <View>
+          {copies.length === 0 && <AppText tone="textSecond">{t.noCopies}</AppText>}
+          {copies.map((copy) => (
+            <Row
+              key={copy.name}
+              title={t.copyKinds[copy.kind]}
+              caption={formatInstant(copy.madeAt, today, locale)}
+              icon={ICONS[copy.kind]}
+              onPress={() => backups.previewCopy(copy)}
+              testID={`copy-${copy.kind}`}
+            />
+          ))}
+        </View>
+      </SettingsCard>
+    </>
+  );
+}

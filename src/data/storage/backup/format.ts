@@ -1,0 +1,35 @@
+import type { CollectionName, Records } from '@/data/registry';
+import type { Settings } from '@/data/settings/schema';
+import type { Instant } from '@/lib/dates/wallClock';
+import type { Problem } from '@/lib/validation/problems';
+
+export const BACKUP_FORMAT = 'daily-organizer-backup';
+export const BACKUP_VERSION = 1;
+export const SIZE_LIMIT_MB = 100;
+export const SIZE_LIMIT = SIZE_LIMIT_MB * 2 ** 20;
+
+/** What a restore takes from a file. */
+export interface Backup {
+  createdAt: Instant;
+  records: Records;
+  /** A file without settings leaves the present ones. */
+  settings?: Settings;
+}
+
+export type Section = CollectionName | 'settings';
+
+export type FileFault =
+  'tooLarge' | 'empty' | 'encoding' | 'cutOff' | 'notJson' | 'otherFormat' | 'newer' | 'header' | 'noData';
+
+/** A `position` counts from 1. */
+export type Fault =
+  | { kind: FileFault }
+  | { kind: 'notAList'; section: Section }
+  | { kind: 'duplicate'; section: Section; position: number }
+  | { kind: 'value'; section: Section; position: number; field: string; problem: Problem | string };
+
+export class InvalidBackup extends Error {
+  constructor(readonly fault: Fault) {
+    super(`Not a valid backup: ${JSON.stringify(fault)}`);
+  }
+}
