@@ -1,6 +1,13 @@
 import { defineCollection, defineModule } from '@/data/module';
+import { caption } from '@/lib/i18n/messages';
 
+import { dueDayOf } from './due';
+import { subjectPage } from './links';
+import { careMessages } from './messages';
 import { careSubjectSchema, careTaskSchema } from './schema';
+import { actionName, carePlans, careTaskLabel, tasksOf } from './tasks';
+
+export const subjectLabel = { en: 'Pet or plant', tr: 'Hayvan veya bitki' };
 
 export const careModule = defineModule({
   name: 'pets-plants',
@@ -18,5 +25,21 @@ export const careModule = defineModule({
       parent: { collection: 'careSubjects', field: 'subjectId' },
     }),
   },
-  creatable: [],
+  creatable: [
+    { label: subjectLabel, glyph: 'pet', href: '/pets-plants/edit' },
+    { label: careTaskLabel, glyph: 'plant', href: '/pets-plants/task-edit' },
+  ],
+  tile(data, { today, locale: { language } }) {
+    const due = carePlans(data, language).filter((plan) => dueDayOf(plan) <= today);
+    return { figure: String(due.length), caption: careMessages[language].tasksDue(due.length) };
+  },
+  plans: (data, { locale }) => carePlans(data, locale.language),
+  searchEntries: ({ careSubjects, careTasks }, { locale }) =>
+    careSubjects.map(({ id, kind, name }) => ({
+      id,
+      glyph: kind,
+      title: name,
+      text: caption(...tasksOf(careTasks, id).map(({ action }) => actionName(action, locale.language))),
+      href: subjectPage(id),
+    })),
 });

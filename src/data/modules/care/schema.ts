@@ -8,9 +8,13 @@ export const careSubjectSchema = object({ id: id(), kind: choice(['pet', 'plant'
 export const careTaskSchema = object({
   id: id(),
   subjectId: id(),
+  /** One of `CARE_ACTIONS`, or the user's own words. */
   action: title(),
   repeat: repeatSchema.defined(),
+  /** The series' first date. Ticks never move it, so a task on the 31st returns to the 31st. */
   nextDue: day(),
+  /** When it was added or its schedule last changed. Earlier days were not missed. */
+  trackedFrom: day().optional(),
 });
 
 export type CareSubject = InferType<typeof careSubjectSchema>;

@@ -1,10 +1,14 @@
 import { defineCollection, defineModule } from '@/data/module';
 
+import { cycleMessages } from './messages';
 import { cycleEntrySchema } from './schema';
 
+const title = { en: 'Women’s Health', tr: 'Kadın Sağlığı' };
+
+// It has no plans and no search entries: nothing of it may reach a notification, the agenda or a search.
 export const cyclesModule = defineModule({
   name: 'womens-health',
-  title: { en: 'Women’s Health', tr: 'Kadın Sağlığı' },
+  title,
   glyph: 'cycle',
   href: '/womens-health',
   collections: {
@@ -13,5 +17,10 @@ export const cyclesModule = defineModule({
       schema: () => cycleEntrySchema,
     }),
   },
-  creatable: [],
+  creatable: [{ label: title, glyph: 'cycle', href: '/womens-health/edit' }],
+  // Anyone glancing at the Modules tab sees this, so it tells no date.
+  tile: ({ cycleEntries: { length } }, { locale }) => ({
+    figure: String(length),
+    caption: cycleMessages[locale.language].entries(length),
+  }),
 });

@@ -21,12 +21,15 @@ export const medicationSchema = object({
   startDate: day(),
   endDate: endDay('startDate').optional(),
   active: flag(),
+  /** When it was added, resumed or given other times. Earlier doses were not missed. */
+  trackedFrom: day().optional(),
 });
 
 export const doseLogSchema = object({
   medicationId: id(),
   scheduledAt: plannedAt(),
   takenAt: instant().optional(),
+  skippedAt: instant().optional(),
 });
 
 export const appointmentSchema = object({

@@ -1,6 +1,34 @@
-import { defineCollection, defineModule } from '@/data/module';
+import { outcomesOf, withCompletion } from '@/data/agenda/completions';
+import { defineCollection, defineModule, type SearchEntry } from '@/data/module';
+import { daysBetween, laterDay } from '@/lib/dates/days';
+import { commonMessages } from '@/lib/i18n/common';
+import { memoEach } from '@/lib/memo';
 
-import { specialDaySchema, tripSchema } from './schema';
+import { occasionMessages } from './messages';
+import { type SpecialDay, specialDaySchema, type Trip, tripSchema } from './schema';
+import {
+  nextOccasion,
+  planOfSpecialDay,
+  specialDayEditor,
+  specialDaysFrom,
+  specialDayType,
+} from './specialDays';
+import { plansOfTrip, tripEditor, tripsAround, tripType } from './trips';
+
+const specialDayEntry = memoEach(({ id, title }: SpecialDay): SearchEntry => ({
+  id,
+  glyph: 'specialDay',
+  title,
+  href: specialDayEditor(id),
+}));
+
+const tripEntry = memoEach(({ id, destination, checklist }: Trip): SearchEntry => ({
+  id,
+  glyph: 'trip',
+  title: destination,
+  text: checklist.map(({ text }) => text).join(', '),
+  href: tripEditor(id),
+}));
 
 export const occasionsModule = defineModule({
   name: 'special-days',
@@ -14,5 +42,34 @@ export const occasionsModule = defineModule({
     }),
     trips: defineCollection({ label: { en: 'Trips', tr: 'Seyahatler' }, schema: () => tripSchema }),
   },
-  creatable: [],
+  creatable: [
+    { label: specialDayType.label, glyph: 'specialDay', href: '/special-days/edit' },
+    { label: tripType.label, glyph: 'trip', href: '/special-days/trip-edit' },
+  ],
+  tile({ specialDays, trips }, { today, locale }) {
+    const t = occasionMessages[locale.language];
+    const [specialDay] = specialDaysFrom(specialDays, today);
+    const [trip] = tripsAround(trips, today).upcoming;
+    const [next] = [
+      specialDay && nextOccasion(specialDay, today),
+      trip && laterDay(trip.startDate, today),
+    ].sort();
+    if (!next) return { figure: '0', caption: t.nothingAhead };
+    const days = daysBetween(today, next);
+    return days === 0
+      ? { figure: commonMessages[locale.language].today, caption: t.nextOne }
+      : { figure: String(days), caption: t.daysToNext(days) };
+  },
+  plans: ({ specialDays, trips, completions }) =>
+    specialDays
+      .map((one) => planOfSpecialDay(one, outcomesOf(completions, one.id)))
+      .concat(trips.flatMap((trip) => plansOfTrip(trip, outcomesOf(completions, trip.id)))),
+  // Both plans of a trip keep their ticks under the trip's id, so that deleting it takes them along.
+  settle: ({ completions }, { plan, day }, outcome) => ({
+    completions: withCompletion(completions, { plan: { id: plan.sourceId }, day }, outcome),
+  }),
+  searchEntries: ({ specialDays, trips }) => [
+    ...specialDays.map((one) => specialDayEntry(one)),
+    ...trips.map((trip) => tripEntry(trip)),
+  ],
 });

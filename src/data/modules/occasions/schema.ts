@@ -4,11 +4,13 @@ import { isDay } from '@/lib/dates/days';
 import { problem } from '@/lib/validation/problems';
 import { day, endDay, flag, id, text, title, wholeNumber } from '@/lib/validation/fields';
 
+import { firstOccasion } from './yearlyDate';
+
 export const specialDaySchema = object({
   id: id(),
   title: title(),
   /** `MM-DD`, or `YYYY-MM-DD` when the year is known. */
-  date: text().test('day', problem('day'), (date = '') => isDay(date) || isDay(`2000-${date}`)),
+  date: text().test('day', problem('day'), (date = '') => isDay(firstOccasion(date))),
   remindDaysBefore: wholeNumber(0, 365),
 });
 

@@ -1,6 +1,26 @@
-import { defineCollection, defineModule } from '@/data/module';
+import { defineCollection, defineModule, type SearchEntry } from '@/data/module';
+import { memoEach } from '@/lib/memo';
 
-import { shoppingItemSchema, shoppingListSchema } from './schema';
+import { listPage } from './links';
+import { shoppingMessages } from './messages';
+import { type ShoppingItem, shoppingItemSchema, type ShoppingList, shoppingListSchema } from './schema';
+
+export const listLabel = { en: 'Shopping list', tr: 'Alışveriş listesi' };
+
+const listEntry = memoEach(({ id, name }: ShoppingList): SearchEntry => ({
+  id,
+  glyph: 'shopping',
+  title: name,
+  href: listPage(id),
+}));
+
+const itemEntry = memoEach(({ id, listId, text, qty }: ShoppingItem): SearchEntry => ({
+  id,
+  glyph: 'shopping',
+  title: text,
+  text: qty,
+  href: listPage(listId),
+}));
 
 export const shoppingModule = defineModule({
   name: 'shopping',
@@ -18,5 +38,13 @@ export const shoppingModule = defineModule({
       parent: { collection: 'shoppingLists', field: 'listId' },
     }),
   },
-  creatable: [],
+  creatable: [{ label: listLabel, glyph: 'shopping', href: '/shopping/edit' }],
+  tile: ({ shoppingItems }, { locale }) => ({
+    figure: String(shoppingItems.filter((item) => !item.checked).length),
+    caption: shoppingMessages[locale.language].toBuyCaption,
+  }),
+  searchEntries: ({ shoppingLists, shoppingItems }) => [
+    ...shoppingLists.map((list) => listEntry(list)),
+    ...shoppingItems.map((item) => itemEntry(item)),
+  ],
 });

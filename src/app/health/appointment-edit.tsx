@@ -1,0 +1,1 @@
+export { AppointmentEditor as default } from '@/components/health/AppointmentEditor';

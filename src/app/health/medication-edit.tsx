@@ -1,0 +1,1 @@
+export { MedicationEditor as default } from '@/components/health/MedicationEditor';

@@ -1,0 +1,1 @@
+export { SubjectEditor as default } from '@/components/care/SubjectEditor';

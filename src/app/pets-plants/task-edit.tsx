@@ -1,0 +1,1 @@
+export { TaskEditor as default } from '@/components/care/TaskEditor';

@@ -1,0 +1,1 @@
+export { ItemEditor as default } from '@/components/shopping/ItemEditor';

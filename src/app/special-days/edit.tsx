@@ -1,0 +1,1 @@
+export { SpecialDayEditor as default } from '@/components/occasions/SpecialDayEditor';

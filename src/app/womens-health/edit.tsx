@@ -1,0 +1,1 @@
+export { PeriodEditor as default } from '@/components/cycles/PeriodEditor';

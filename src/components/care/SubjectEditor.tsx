@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { ChoiceField } from '@/components/form/Field';
+import { RecordEditor } from '@/components/form/RecordEditor';
+import { TitleField } from '@/components/form/TextField';
+import { useTexts } from '@/components/hooks/context';
+import { glyphs } from '@/components/ui/glyphs';
+import { subjectLabel } from '@/data/modules/care';
+import { careMessages } from '@/data/modules/care/messages';
+
+const KINDS = ['pet', 'plant'] as const;
+
+export function SubjectEditor(): ReactNode {
+  const t = useTexts(careMessages);
+  const kinds = KINDS.map((kind) => ({ value: kind, label: t.kinds[kind], icon: glyphs[kind] }));
+  return (
+    <RecordEditor
+      collection="careSubjects"
+      title={useTexts(subjectLabel)}
+      blank={{ kind: 'pet' }}
+      nameOf={({ name }) => name}
+    >
+      {(form, isNew) => (
+        <>
+          <TitleField label={t.name} autoFocus={isNew} {...form.field('name')} />
+          <ChoiceField label={t.kind} options={kinds} {...form.field('kind')} />
+        </>
+      )}
+    </RecordEditor>
+  );
+}

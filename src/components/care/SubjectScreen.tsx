@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { useRouteRecord } from '@/components/hooks/useRouteRecord';
+import { IconButton } from '@/components/ui/Button';
+import { glyphs } from '@/components/ui/glyphs';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Row } from '@/components/ui/Row';
+import { careModule } from '@/data/modules/care';
+import { describeDue, type DueTask } from '@/data/modules/care/due';
+import { subjectEditor, taskEditor } from '@/data/modules/care/links';
+import { careMessages } from '@/data/modules/care/messages';
+import type { CareSubject } from '@/data/modules/care/schema';
+import { actionName } from '@/data/modules/care/tasks';
+import { describeRepeat } from '@/lib/recurrence/describe';
+
+import { useDueTasks } from './useDueTasks';
+
+function TaskRow({ due }: { due: DueTask }): ReactNode {
+  const context = useModuleContext();
+  const { id, action, repeat, nextDue } = due.task;
+  return (
+    <Row
+      title={actionName(action, context.locale.language)}
+      caption={describeRepeat(repeat, nextDue, context.locale)}
+      value={describeDue(due, context)}
+      valueTone={due.isOverdue ? 'olive' : 'textSecond'}
+      onPress={() => router.push(taskEditor({ id }))}
+      testID="care-task-row"
+    />
+  );
+}
+
+function TaskList({ subject }: { subject: CareSubject }): ReactNode {
+  const t = useTexts(careMessages);
+  const { id, kind, name } = subject;
+  return (
+    <ListScreen
+      title={name}
+      subtitle={t.kinds[kind]}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t.editSubject(name)}
+          onPress={() => router.push(subjectEditor(id))}
+          testID="edit"
+        />
+      }
+      rows={useDueTasks(subject)}
+      renderRow={(due) => <TaskRow due={due} />}
+      empty={{ icon: glyphs[kind], title: t.noTasks, hint: t.noTasksHint }}
+      onAdd={() => router.push(taskEditor({ subjectId: id }))}
+    />
+  );
+}
+
+export function SubjectScreen(): ReactNode {
+  const subject = useRouteRecord('careSubjects', careModule.href);
+  return subject && <TaskList subject={subject} />;
+}

@@ -1,0 +1,84 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { DateField } from '@/components/form/DateField';
+import { ChoiceField } from '@/components/form/Field';
+import { RecordEditor } from '@/components/form/RecordEditor';
+import { RepeatField } from '@/components/form/RepeatField';
+import { TextField } from '@/components/form/TextField';
+import type { FieldProps } from '@/components/form/useForm';
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { careMessages } from '@/data/modules/care/messages';
+import type { CareSubject, CareTask } from '@/data/modules/care/schema';
+import { actionName, CARE_ACTIONS, careTaskLabel, knownAction, tracked } from '@/data/modules/care/tasks';
+import { saveRecord } from '@/data/storage/actions';
+import { findRecord } from '@/data/storage/records';
+import { useStore } from '@/data/storage/store';
+
+import { SubjectChooser } from './SubjectChooser';
+
+const USUAL_CARE: Record<CareSubject['kind'], Partial<CareTask>> = {
+  pet: { action: 'feed', repeat: { freq: 'daily' } },
+  plant: { action: 'water', repeat: { freq: 'weekly' } },
+};
+
+function ActionField(field: FieldProps<string>): ReactNode {
+  const t = useTexts(careMessages);
+  // Not read from the value: "veterinary" passes through "vet" while it is typed.
+  const [isOwn, setIsOwn] = useState(!knownAction(field.value));
+  const options = [
+    ...CARE_ACTIONS.map((value) => ({ value, label: t.actions[value] })),
+    { value: 'other', label: t.otherAction },
+  ];
+  const choose = (action: string): void => {
+    if (action === 'other' && isOwn) return;
+    setIsOwn(action === 'other');
+    field.onChange(knownAction(action) ?? '');
+  };
+  return (
+    <>
+      <ChoiceField
+        label={t.action}
+        options={options}
+        value={isOwn ? 'other' : field.value}
+        onChange={choose}
+        testID="action"
+      />
+      {isOwn && <TextField label={t.ownAction} autoFocus={field.value === ''} {...field} />}
+    </>
+  );
+}
+
+function SubjectName({ id }: { id: string }): ReactNode {
+  const name = useStore((state) => findRecord(state, 'careSubjects', id)?.name);
+  return <AppText variant="titleField">{name}</AppText>;
+}
+
+export function TaskEditor(): ReactNode {
+  const t = useTexts(careMessages);
+  const title = useTexts(careTaskLabel);
+  const { today, locale } = useModuleContext();
+  const { id, subjectId } = useLocalSearchParams<{ id?: string; subjectId?: string }>();
+  const subject = useStore((state) => findRecord(state, 'careSubjects', subjectId));
+  if (!id && !subject) return <SubjectChooser />;
+  return (
+    <RecordEditor
+      collection="careTasks"
+      title={title}
+      blank={{ ...(subject && USUAL_CARE[subject.kind]), subjectId, nextDue: today }}
+      nameOf={({ action }) => actionName(action, locale.language)}
+      onSave={(task, previous) => saveRecord('careTasks', tracked(task, previous, today))}
+      alerts
+    >
+      {(form) => (
+        <>
+          <SubjectName id={form.values.subjectId} />
+          <ActionField {...form.field('action')} />
+          <DateField label={t.firstDate} {...form.field('nextDue')} />
+          <RepeatField required start={form.values.nextDue} {...form.field('repeat')} />
+        </>
+      )}
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,70 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import BouncyCheckbox from 'react-native-bouncy-checkbox';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { themedStyles, useTheme } from '@/theme/theme';
+import { size, space } from '@/theme/tokens';
+
+const NO_BOUNCE = { bounceEffectIn: 1, bounceEffectOut: 1, bounceVelocityIn: 0, bounceVelocityOut: 0 };
+
+const Target = (props: TouchableProps): ReactNode => <Touchable {...props} role="checkbox" feedback="dim" />;
+
+interface Props {
+  text: string;
+  /** Such as a quantity. */
+  detail?: string;
+  checked: boolean;
+  onToggle(): void;
+  /** A button of its own, after the text. */
+  trailing: ReactNode;
+  testID?: string;
+}
+
+/** A line that is ticked by a tap anywhere on it. */
+export function ChecklistRow({ text, detail, checked, onToggle, trailing, testID }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row} testID={testID}>
+      <BouncyCheckbox
+        {...NO_BOUNCE}
+        TouchableComponent={Target}
+        useBuiltInState={false}
+        isChecked={checked}
+        aria-checked={checked}
+        onPress={onToggle}
+        size={size.check}
+        fillColor={colors.blue}
+        innerIconStyle={!checked && styles.ring}
+        iconComponent={checked ? <Icon icon={Check} tone="onAccent" size={size.smallIcon + 2} /> : <View />}
+        textComponent={
+          <>
+            <AppText tone={checked ? 'textThird' : 'text'} struck={checked} style={styles.text}>
+              {text}
+            </AppText>
+            {detail ? (
+              <AppText variant="label" tone="textSecond" style={styles.detail}>
+                {detail}
+              </AppText>
+            ) : null}
+          </>
+        }
+        style={styles.target}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  // The button's icon, not its wider target, lines up with the content.
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  target: { flex: 1, gap: space.md, paddingVertical: space.sm },
+  ring: { borderWidth: 1.5, borderColor: colors.textThird },
+  text: { flex: 1 },
+  detail: { maxWidth: '35%', textAlign: 'right' },
+}));

@@ -1,0 +1,83 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
+
+import { Field } from '@/components/form/Field';
+import { Input } from '@/components/form/TextField';
+import { useTexts } from '@/components/hooks/context';
+import { IconButton } from '@/components/ui/Button';
+import { commonMessages } from '@/lib/i18n/common';
+import { themedStyles } from '@/theme/theme';
+import { radius, space } from '@/theme/tokens';
+
+import { checklistMessages } from './messages';
+
+interface Entry {
+  value: string | undefined;
+  onChange(value: string): void;
+  error?: string;
+}
+
+interface Props {
+  text: Entry;
+  /** Adds a second, narrow input. */
+  quantity?: Entry;
+  onAdd(): void;
+}
+
+/** For item after item: adding one keeps the keyboard open and returns to the first input. */
+export function EntryField({ text, quantity, onAdd }: Props): ReactNode {
+  const styles = useStyles();
+  const t = useTexts(checklistMessages);
+  const common = useTexts(commonMessages);
+  const textInput = useRef<TextInput>(null);
+  const add = (): void => {
+    onAdd();
+    textInput.current?.focus();
+  };
+  // The browser build knows only the older of these two props.
+  const staysOpen = { submitBehavior: 'submit', blurOnSubmit: false, onSubmitEditing: add } as const;
+  return (
+    <Field error={text.error ?? quantity?.error}>
+      <View style={styles.well}>
+        <Input
+          {...staysOpen}
+          {...{ ref: textInput }}
+          aria-label={t.addItem}
+          placeholder={t.addItem}
+          value={text.value ?? ''}
+          onChangeText={text.onChange}
+          style={styles.text}
+          testID="entry-text"
+        />
+        {quantity && (
+          <Input
+            {...staysOpen}
+            aria-label={t.quantity}
+            placeholder={t.quantityShort}
+            value={quantity.value ?? ''}
+            onChangeText={quantity.onChange}
+            style={styles.quantity}
+            testID="entry-quantity"
+          />
+        )}
+        <IconButton icon={Plus} label={common.add} tone="blue" onPress={add} testID="entry-add" />
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  well: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  text: { flex: 5 },
+  quantity: { flex: 2, paddingLeft: space.sm, borderLeftWidth: 1, borderLeftColor: colors.hairline },
+}));

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useModuleContext, useTexts, useToday } from '@/components/hooks/context';
+import { useRouteTab } from '@/components/hooks/useRouteTab';
+import { section } from '@/components/ui/CardList';
+import { Choices } from '@/components/ui/Chip';
+import { glyphs } from '@/components/ui/glyphs';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Row } from '@/components/ui/Row';
+import { healthModule } from '@/data/modules/health';
+import { appointmentEditor } from '@/data/modules/health/appointments';
+import { doseTimes, isInUse, medicationEditor } from '@/data/modules/health/doses';
+import { appointmentsAround, medicationsByUse } from '@/data/modules/health/lists';
+import { healthMessages } from '@/data/modules/health/messages';
+import type { Appointment, Medication } from '@/data/modules/health/schema';
+import { useStore } from '@/data/storage/store';
+import { formatRelativeDay, formatTime, formatWhen } from '@/lib/dates/format';
+import { plannedDay, plannedTime } from '@/lib/dates/wallClock';
+import { caption } from '@/lib/i18n/messages';
+
+const TABS = ['medications', 'appointments'] as const;
+
+function MedicationRow({ medication }: { medication: Medication }): ReactNode {
+  const t = useTexts(healthMessages);
+  const { today, locale } = useModuleContext();
+  const { id, name, dose, active, startDate } = medication;
+  const isStopped = !isInUse(medication, today);
+  return (
+    <Row
+      icon={glyphs.medication}
+      title={name}
+      caption={caption(
+        isStopped && (active ? t.finished : t.paused),
+        dose,
+        doseTimes(medication)
+          .map((time) => formatTime(time, locale))
+          .join(', '),
+        startDate > today && t.startsOn(formatRelativeDay(startDate, today, locale)),
+      )}
+      faded={isStopped}
+      onPress={() => router.push(medicationEditor(id))}
+      testID="medication-row"
+    />
+  );
+}
+
+function AppointmentRow({ appointment: { id, title, place, at } }: { appointment: Appointment }): ReactNode {
+  const { today, locale } = useModuleContext();
+  return (
+    <Row
+      icon={glyphs.appointment}
+      title={title}
+      caption={caption(formatWhen(plannedDay(at), plannedTime(at), today, locale), place)}
+      faded={plannedDay(at) < today}
+      onPress={() => router.push(appointmentEditor(id))}
+      testID="appointment-row"
+    />
+  );
+}
+
+export function HealthScreen(): ReactNode {
+  const t = useTexts(healthMessages);
+  const title = useTexts(healthModule.title);
+  const today = useToday();
+  const [tab, setTab] = useRouteTab(TABS);
+  const medications = useStore((state) => state.medications);
+  const appointments = useStore((state) => state.appointments);
+  const options = TABS.map((value) => ({ value, label: t[value] }));
+  const tabs = <Choices label={title} options={options} value={tab} onChange={setTab} testID="show" />;
+
+  if (tab === 'medications') {
+    const { inUse, stopped } = medicationsByUse(medications, today);
+    return (
+      <ListScreen<Medication>
+        title={title}
+        rows={section(t.inUse, inUse).concat(section(t.stopped, stopped))}
+        renderRow={(medication) => <MedicationRow medication={medication} />}
+        empty={{ icon: glyphs.medication, title: t.noMedications, hint: t.noMedicationsHint }}
+        onAdd={() => router.push(medicationEditor())}
+      >
+        {tabs}
+      </ListScreen>
+    );
+  }
+  const { upcoming, past } = appointmentsAround(appointments, today);
+  return (
+    <ListScreen<Appointment>
+      title={title}
+      rows={section(t.upcoming, upcoming).concat(section(t.past, past))}
+      renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
+      empty={{ icon: glyphs.appointment, title: t.noAppointments, hint: t.noAppointmentsHint }}
+      onAdd={() => router.push(appointmentEditor())}
+    >
+      {tabs}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useModuleContext, useTexts, useToday } from '@/components/hooks/context';
+import { useRouteTab } from '@/components/hooks/useRouteTab';
+import { section } from '@/components/ui/CardList';
+import { Choices } from '@/components/ui/Chip';
+import { glyphs } from '@/components/ui/glyphs';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Row } from '@/components/ui/Row';
+import { occasionsModule } from '@/data/modules/occasions';
+import { occasionMessages } from '@/data/modules/occasions/messages';
+import type { SpecialDay, Trip } from '@/data/modules/occasions/schema';
+import {
+  nextOccasion,
+  specialDayEditor,
+  specialDaysFrom,
+  yearsOn,
+} from '@/data/modules/occasions/specialDays';
+import { tripEditor, tripsAround } from '@/data/modules/occasions/trips';
+import { useStore } from '@/data/storage/store';
+import { daysBetween } from '@/lib/dates/days';
+import { formatRelativeDay } from '@/lib/dates/format';
+import { caption } from '@/lib/i18n/messages';
+
+const TABS = ['specialDays', 'trips'] as const;
+
+function SpecialDayRow({ specialDay }: { specialDay: SpecialDay }): ReactNode {
+  const t = useTexts(occasionMessages);
+  const { today, locale } = useModuleContext();
+  const next = nextOccasion(specialDay, today);
+  const wait = daysBetween(today, next);
+  const years = yearsOn(specialDay, next);
+  return (
+    <Row
+      icon={glyphs.specialDay}
+      title={specialDay.title}
+      caption={caption(
+        formatRelativeDay(next, today, locale),
+        wait > 1 && t.inDays(wait),
+        years > 0 && t.years(years),
+      )}
+      captionTone={wait === 0 ? 'blue' : undefined}
+      onPress={() => router.push(specialDayEditor(specialDay.id))}
+      testID="special-day-row"
+    />
+  );
+}
+
+function TripRow({ trip: { id, destination, startDate, endDate, checklist } }: { trip: Trip }): ReactNode {
+  const t = useTexts(occasionMessages);
+  const { today, locale } = useModuleContext();
+  const dates = [...new Set([startDate, endDate])].map((day) => formatRelativeDay(day, today, locale));
+  const ticked = checklist.filter(({ done }) => done).length;
+  return (
+    <Row
+      icon={glyphs.trip}
+      title={destination}
+      caption={caption(dates.join(' – '), checklist.length > 0 && t.ticked(ticked, checklist.length))}
+      captionTone={startDate <= today && today <= endDate ? 'blue' : undefined}
+      faded={endDate < today}
+      onPress={() => router.push(tripEditor(id))}
+      testID="trip-row"
+    />
+  );
+}
+
+export function OccasionsScreen(): ReactNode {
+  const t = useTexts(occasionMessages);
+  const title = useTexts(occasionsModule.title);
+  const today = useToday();
+  const [tab, setTab] = useRouteTab(TABS);
+  const specialDays = useStore((state) => state.specialDays);
+  const trips = useStore((state) => state.trips);
+  const options = TABS.map((value) => ({ value, label: t[value] }));
+  const tabs = <Choices label={title} options={options} value={tab} onChange={setTab} testID="show" />;
+
+  if (tab === 'specialDays') {
+    return (
+      <ListScreen<SpecialDay>
+        title={title}
+        rows={section(t.upcoming, specialDaysFrom(specialDays, today))}
+        renderRow={(specialDay) => <SpecialDayRow specialDay={specialDay} />}
+        empty={{ icon: glyphs.specialDay, title: t.noSpecialDays, hint: t.noSpecialDaysHint }}
+        onAdd={() => router.push(specialDayEditor())}
+      >
+        {tabs}
+      </ListScreen>
+    );
+  }
+  const { upcoming, past } = tripsAround(trips, today);
+  return (
+    <ListScreen<Trip>
+      title={title}
+      rows={section(t.upcoming, upcoming).concat(section(t.past, past))}
+      renderRow={(trip) => <TripRow trip={trip} />}
+      empty={{ icon: glyphs.trip, title: t.noTrips, hint: t.noTripsHint }}
+      onAdd={() => router.push(tripEditor())}
+    >
+      {tabs}
+    </ListScreen>
+  );
+}

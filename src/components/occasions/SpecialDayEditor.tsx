@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceField, Field } from '@/components/form/Field';
+import { RecordEditor } from '@/components/form/RecordEditor';
+import { NumberField, TitleField } from '@/components/form/TextField';
+import type { FieldProps } from '@/components/form/useForm';
+import { useLocale, useTexts, useToday } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { useLayout } from '@/components/ui/layout';
+import { occasionMessages } from '@/data/modules/occasions/messages';
+import { specialDayType } from '@/data/modules/occasions/specialDays';
+import {
+  type DateParts,
+  fromParts,
+  monthDayOf,
+  toParts,
+  type YearlyDate,
+} from '@/data/modules/occasions/yearlyDate';
+import { addMonths, FIRST_DAY, firstDayOf } from '@/lib/dates/days';
+import { formatDay } from '@/lib/dates/format';
+
+/** Typed, not picked: a date picker cannot leave out the year, and a year of birth is far to scroll. */
+function YearlyDateField({ value, onChange, error }: FieldProps<YearlyDate>): ReactNode {
+  const layout = useLayout();
+  const t = useTexts(occasionMessages);
+  const locale = useLocale();
+  const parts = toParts(value);
+  const part = (name: keyof DateParts): FieldProps<number | undefined> => ({
+    value: parts[name],
+    onChange: (number) => onChange(fromParts({ ...parts, [name]: number })),
+    testID: `field-${name}`,
+  });
+  const months = Array.from({ length: 12 }, (_, index) => ({
+    value: index + 1,
+    label: formatDay(firstDayOf(addMonths(FIRST_DAY, index)), 'shortMonth', locale),
+  }));
+  return (
+    <>
+      <ChoiceField label={t.month} options={months} {...part('month')} />
+      <Field error={error}>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <NumberField label={t.dayOfMonth} {...part('date')} />
+          </View>
+          <View style={layout.fill}>
+            <NumberField label={t.year} {...part('year')} />
+          </View>
+        </View>
+        {monthDayOf(value) === '02-29' && (
+          <AppText variant="caption" tone="textSecond">
+            {t.leapDay}
+          </AppText>
+        )}
+      </Field>
+    </>
+  );
+}
+
+export function SpecialDayEditor(): ReactNode {
+  const t = useTexts(occasionMessages);
+  const today = useToday();
+  return (
+    <RecordEditor
+      collection="specialDays"
+      title={useTexts(specialDayType.label)}
+      blank={{ date: monthDayOf(today), remindDaysBefore: 1 }}
+      nameOf={({ title }) => title}
+      alerts
+    >
+      {(form, isNew) => (
+        <>
+          <TitleField label={t.title} autoFocus={isNew} {...form.field('title')} />
+          <YearlyDateField {...form.field('date')} />
+          <NumberField label={t.remindDaysBefore} {...form.field('remindDaysBefore')} />
+          <AppText variant="caption" tone="textSecond">
+            {t.alsoOnTheDay}
+          </AppText>
+        </>
+      )}
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,44 @@
+import { outcomesOf } from '@/data/agenda/completions';
+import { agendaMessages } from '@/data/agenda/messages';
+import { nextOpen } from '@/data/agenda/occurrences';
+import type { Plan } from '@/data/agenda/plan';
+import type { ModuleContext } from '@/data/module';
+import { addDays, type Day, LAST_DAY, laterDay } from '@/lib/dates/days';
+import { formatRelativeDay } from '@/lib/dates/format';
+import { sortedBy } from '@/lib/groups';
+
+import type { CareSubject, CareTask } from './schema';
+import { type CareRecords, plannerFor, tasksOf } from './tasks';
+
+export interface DueTask {
+  id: string;
+  task: CareTask;
+  /** The first day that still waits for a tick. */
+  day: Day;
+  isOverdue: boolean;
+}
+
+export function dueDayOf(plan: Plan): Day {
+  let from = plan.trackedFrom ?? plan.start;
+  for (const [day, { clearsEarlier }] of plan.outcomes)
+    if (clearsEarlier) from = laterDay(from, addDays(day, 1));
+  return nextOpen(plan, from)?.dueDay ?? LAST_DAY;
+}
+
+/** One pet's or plant's tasks, the most pressing first. */
+export function dueTasksOf(
+  subject: CareSubject,
+  { careTasks, completions }: Omit<CareRecords, 'careSubjects'>,
+  { today, locale }: ModuleContext,
+): DueTask[] {
+  const planOf = plannerFor(subject, locale.language);
+  const tasks = tasksOf(careTasks, subject.id).map((task) => {
+    const day = dueDayOf(planOf(task, outcomesOf(completions, task.id)));
+    return { id: task.id, task, day, isOverdue: day < today };
+  });
+  return sortedBy(tasks, ({ day }) => day);
+}
+
+export function describeDue({ day, isOverdue }: DueTask, { today, locale }: ModuleContext): string {
+  return isOverdue ? agendaMessages[locale.language].overdue : formatRelativeDay(day, today, locale);
+}

@@ -1,0 +1,55 @@
+import type { Href } from 'expo-router';
+
+import { ON_TIME, type Outcomes, type Plan, type PlanType } from '@/data/agenda/plan';
+import { type Day, yearOf } from '@/lib/dates/days';
+import { sortedBy } from '@/lib/groups';
+import { memoEach, memoLast } from '@/lib/memo';
+import { nextSeriesDay } from '@/lib/recurrence/series';
+
+import type { SpecialDay } from './schema';
+import { firstOccasion, hasYear, monthDayOf } from './yearlyDate';
+
+export const specialDayEditor = (id?: string): Href => ({ pathname: '/special-days/edit', params: { id } });
+
+export const specialDayType: PlanType = {
+  glyph: 'specialDay',
+  label: { en: 'Special day', tr: 'Özel gün' },
+  whenMissed: 'lapse',
+  editor: (plan) => specialDayEditor(plan.sourceId),
+};
+
+const YEARLY = { freq: 'yearly' } as const;
+
+export const planOfSpecialDay = memoEach(
+  ({ id, title, date, remindDaysBefore }: SpecialDay, outcomes: Outcomes): Plan => ({
+    id,
+    type: specialDayType,
+    sourceModule: 'special-days',
+    sourceId: id,
+    kind: 'reminder',
+    title,
+    start: firstOccasion(date),
+    repeat: YEARLY,
+    outcomes,
+    alerts: remindDaysBefore > 0 ? [{ days: remindDaysBefore }, ...ON_TIME] : ON_TIME,
+  }),
+);
+
+export function nextOccasion({ date }: SpecialDay, today: Day): Day {
+  const start = firstOccasion(date);
+  return nextSeriesDay({ start, repeat: YEARLY }, today) ?? start;
+}
+
+/** How many years it will have been on `day`, or 0 when the first year is not known. */
+export const yearsOn = ({ date }: SpecialDay, day: Day): number =>
+  hasYear(date) ? yearOf(day) - yearOf(date) : 0;
+
+/** Soonest first. It compares dates as text, since working out each next occasion is slow for a long list. */
+export const specialDaysFrom = memoLast((specialDays: readonly SpecialDay[], today: Day) => {
+  const [todayInYear, thisYear] = [monthDayOf(today), yearOf(today)];
+  return sortedBy(specialDays, ({ date }) => {
+    if (hasYear(date) && date > today) return date;
+    const monthDay = monthDayOf(date);
+    return `${monthDay < todayInYear ? thisYear + 1 : thisYear}-${monthDay}`;
+  });
+});

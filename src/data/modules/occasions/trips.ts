@@ -1,0 +1,58 @@
+import type { Href } from 'expo-router';
+
+import { NO_OUTCOMES } from '@/data/agenda/completions';
+import type { Outcomes, Plan, PlanType } from '@/data/agenda/plan';
+import { addDays, type Day } from '@/lib/dates/days';
+import { partition, sortedBy } from '@/lib/groups';
+import { memoEach, memoLast } from '@/lib/memo';
+
+import type { Trip } from './schema';
+
+export const tripEditor = (id?: string): Href => ({ pathname: '/special-days/trip-edit', params: { id } });
+
+export const tripType: PlanType = {
+  glyph: 'trip',
+  label: { en: 'Trip', tr: 'Seyahat' },
+  whenMissed: 'lapse',
+  editor: (plan) => tripEditor(plan.sourceId),
+};
+
+const DAY_BEFORE = [{ days: 1 }] as const;
+const DAILY = { freq: 'daily' } as const;
+
+/** The first day alerts, in time to pack. The others only show. */
+export const plansOfTrip = memoEach(
+  ({ id, destination, startDate, endDate }: Trip, outcomes: Outcomes): Plan[] => {
+    const firstDay: Plan = {
+      id,
+      type: tripType,
+      sourceModule: 'special-days',
+      sourceId: id,
+      kind: 'reminder',
+      title: destination,
+      start: startDate,
+      outcomes,
+      alerts: DAY_BEFORE,
+    };
+    if (endDate === startDate) return [firstDay];
+    const otherDays: Plan = {
+      ...firstDay,
+      id: `${id}/stay`,
+      start: addDays(startDate, 1),
+      repeat: DAILY,
+      endDate,
+      outcomes: outcomes.size === 0 ? NO_OUTCOMES : new Map([...outcomes].filter(([day]) => day > startDate)),
+      alerts: [],
+    };
+    return [firstDay, otherDays];
+  },
+);
+
+/** Each part begins with the one nearest to today. A trip under way is upcoming. */
+export const tripsAround = memoLast((trips: readonly Trip[], today: Day) => {
+  const [upcoming, past] = partition(
+    sortedBy(trips, ({ startDate }) => startDate),
+    ({ endDate }) => endDate >= today,
+  );
+  return { upcoming, past: past.reverse() };
+});

@@ -1,0 +1,23 @@
+import { groupBy, partition } from '@/lib/groups';
+import { memoEach, memoLast } from '@/lib/memo';
+import { ascending } from '@/lib/order';
+
+import type { ShoppingItem } from './schema';
+
+const NO_ITEMS: readonly ShoppingItem[] = [];
+
+export const itemsByList = memoLast((items: readonly ShoppingItem[]) =>
+  groupBy(items, (item) => item.listId),
+);
+
+const arranged = memoEach((items: readonly ShoppingItem[]) => {
+  const [checked, open] = partition([...items].sort(ascending(({ order }) => order)), (item) => item.checked);
+  return { open, checked };
+});
+
+/** One list's items in their order, the ticked ones apart. */
+export const itemsOf = (
+  items: readonly ShoppingItem[],
+  listId: string,
+): Record<'open' | 'checked', readonly ShoppingItem[]> =>
+  arranged(itemsByList(items).get(listId) ?? NO_ITEMS);

@@ -1,0 +1,38 @@
+import { defineMessages, plural } from '@/lib/i18n/messages';
+
+export const shoppingMessages = defineMessages({
+  en: {
+    toBuyCaption: 'to buy',
+    noLists: 'No lists yet',
+    noListsHint: 'Add a list for each shop or occasion.',
+    listName: 'List name',
+    editList: 'Rename or delete this list',
+    progress: (open: number, checked: number) => `${open} to buy · ${checked} checked`,
+    noItems: 'This list is empty',
+    noItemsHint: 'Type an item above, then the next one.',
+    item: 'Item',
+    qty: 'Quantity',
+    editItem: (name: string) => `Edit ${name}`,
+    toBuy: 'To buy',
+    checked: 'Checked',
+    clearChecked: 'Clear checked',
+    cleared: (count: number) => `Cleared ${plural(count, 'item')}`,
+  },
+  tr: {
+    toBuyCaption: 'alınacak ürün',
+    noLists: 'Henüz liste yok',
+    noListsHint: 'Market, pazar ya da eczane için birer liste ekleyin.',
+    listName: 'Liste adı',
+    editList: 'Listeyi yeniden adlandır ya da sil',
+    progress: (open, checked) => `${open} alınacak · ${checked} alındı`,
+    noItems: 'Bu liste boş',
+    noItemsHint: 'Ürünleri yukarıya art arda yazın.',
+    item: 'Ürün',
+    qty: 'Miktar',
+    editItem: (name) => `Düzenle: ${name}`,
+    toBuy: 'Alınacaklar',
+    checked: 'Alınanlar',
+    clearChecked: 'Alınanları temizle',
+    cleared: (count) => `${count} ürün temizlendi`,
+  },
+});
