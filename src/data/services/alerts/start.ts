@@ -1,3 +1,10 @@
+import { lifecycle } from '@/lib/platform/lifecycle';
+import { registerAlertTasks } from '@/lib/platform/notifier/tasks';
+
+import { reportFailure } from '../notices';
+import { scheduler } from './appScheduler';
+
 export function startAlerts(): () => void {
-  return () => undefined;
+  registerAlertTasks().catch(reportFailure);
+  return scheduler.start(lifecycle);
 }

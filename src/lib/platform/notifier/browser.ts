@@ -1,0 +1,95 @@
+import type { SoundName } from '../sound';
+import {
+  type Alert,
+  type AlertEvent,
+  type Notifier,
+  type PermissionState,
+  signatureOf,
+  TOO_LATE_MS,
+} from './notifier';
+
+/** Timers overflow after 24 days and stand still while a computer sleeps, so the clock is read often. */
+const LONGEST_WAIT_MS = 15_000;
+
+/** Browsers on phones notify only through a service worker, which this app has none of. */
+const canNotify = (): boolean => 'Notification' in globalThis && !navigator.userAgent.includes('Android');
+
+function permission(): PermissionState {
+  if (!canNotify()) return 'denied';
+  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+}
+
+/** Alerts from the open page. Alarms need no permission, since the page itself rings. */
+export function createBrowserNotifier(playSound: (name: SoundName) => Promise<void>): Notifier {
+  const waiting = new Map<string, { alert: Alert; fireAt: number }>();
+  const shown = new Map<string, Notification>();
+  const listeners = new Set<(event: AlertEvent) => void>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const close = (id: string): void => {
+    shown.get(id)?.close();
+    shown.delete(id);
+  };
+
+  function deliver({ id, kind, title, body, sound }: Alert): void {
+    const deliveredAt = Date.now();
+    const emit = (type: AlertEvent['type']): void =>
+      listeners.forEach((listener) => listener({ type, id, deliveredAt }));
+    emit('fired');
+    if (permission() !== 'granted') return;
+
+    // A page that was never touched may play no sound, and leaves that to the notification.
+    const pageSounds = sound !== 'system' && navigator.userActivation.hasBeenActive;
+    const notification = new Notification(title, {
+      body,
+      tag: id,
+      silent: pageSounds,
+      requireInteraction: kind === 'alarm',
+    });
+    notification.onclick = () => {
+      window.focus();
+      close(id);
+      emit('opened');
+    };
+    shown.set(id, notification);
+    if (pageSounds && kind === 'reminder') playSound(sound).catch(reportError);
+  }
+
+  function wait(): void {
+    clearTimeout(timer);
+    const next = Math.min(...[...waiting.values()].map(({ fireAt }) => fireAt));
+    if (next < Infinity) timer = setTimeout(deliverDue, Math.min(next - Date.now(), LONGEST_WAIT_MS));
+  }
+
+  function deliverDue(): void {
+    const now = Date.now();
+    const due = [...waiting.values()].filter(({ fireAt }) => fireAt <= now).sort((a, b) => a.fireAt - b.fireAt);
+    for (const { alert } of due) waiting.delete(alert.id);
+    wait();
+    for (const { alert, fireAt } of due) if (now - fireAt < TOO_LATE_MS) deliver(alert);
+  }
+
+  return {
+    async schedule(alert, fireAt) {
+      if (alert.kind !== 'alarm' && permission() !== 'granted') return null;
+      waiting.set(alert.id, { alert, fireAt: fireAt.getTime() });
+      wait();
+      return alert.id;
+    },
+    cancel: async (id) => void waiting.delete(id),
+    cancelAll: async () => waiting.clear(),
+    pending: async () =>
+      [...waiting].map(([id, { alert, fireAt }]) => ({ id, fireAt, signature: signatureOf(alert) })),
+    delivered: async () => [...shown.keys()],
+    clearDelivered: async (id) => close(id),
+    permissionState: async () => permission(),
+    async requestPermission() {
+      if (canNotify()) await Notification.requestPermission();
+    },
+    ringsInPage: true,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { createDeviceNotifier } from './device';
+import type { Notifier } from './notifier';
+import { systemAlarms } from './systemAlarms';
+
+export const notifier: Notifier = createDeviceNotifier(systemAlarms);
