@@ -20,7 +20,8 @@ export const ringTimeOf = ({ dueDay, time }: Occurrence, untimedAlertTime: Time)
 
 function weekdaysOf({ repeat, start }: Plan): readonly number[] | undefined {
   if (repeat?.freq === 'daily') return WEEKDAYS;
-  if (repeat?.freq === 'interval') return repeat.intervalDays === 1 && !repeat.afterDone ? WEEKDAYS : undefined;
+  if (repeat?.freq === 'interval')
+    return repeat.intervalDays === 1 && !repeat.afterDone ? WEEKDAYS : undefined;
   if (repeat?.freq !== 'weekly' || (repeat.every ?? 1) > 1) return undefined;
   return repeat.weekdays?.length ? repeat.weekdays : [weekdayOf(start)];
 }

@@ -29,8 +29,11 @@ function dropWhatIsOver(): void {
 }
 
 /** Returns the function that brings the phone up to date with the store. It reports failures, and never rejects. */
-export function createPass({ notifier, systemAlarms }: AlertAdapters): (since: number) => Promise<AlertStatus> {
-  let held: readonly Plan[] = [];
+export function createPass({
+  notifier,
+  systemAlarms,
+}: AlertAdapters): (since: number) => Promise<AlertStatus> {
+  let held: readonly Plan[] | undefined;
   let wasNeutral: boolean | undefined;
 
   return async (since) => {
@@ -55,9 +58,10 @@ export function createPass({ notifier, systemAlarms }: AlertAdapters): (since: n
       const isOn = useStore.getState().settings.notificationsEnabled;
       const source: AlertSource = isOn ? everything : { ...everything, plans: [] };
 
-      const wasHeld = new Set(held.map(({ id }) => id));
-      held = (systemAlarms && (await attempt(() => syncSystemAlarms(systemAlarms, source, held)))) ?? [];
+      const before = held;
+      held = (systemAlarms && (await attempt(() => syncSystemAlarms(systemAlarms, source, before)))) ?? [];
       const isHeld = new Set(held.map(({ id }) => id));
+      const wasHeld = before ? new Set(before.map(({ id }) => id)) : isHeld;
 
       const turnedNeutral = wording.isNeutral && wasNeutral === false;
       await attempt(() => tidyTray(notifier, everything, turnedNeutral));
@@ -67,16 +71,21 @@ export function createPass({ notifier, systemAlarms }: AlertAdapters): (since: n
       if (!permission) return undefined;
       const accepts = (alert: PlannedAlert): boolean =>
         !rings(alert) || !(alert.at > Date.now() ? isHeld : wasHeld).has(alert.occurrence.plan.id);
-      if (permission === 'granted') return syncNotifications(notifier, { source, wording, since, accepts }, attempt);
+      if (permission === 'granted')
+        return syncNotifications(notifier, { source, wording, since, accepts }, attempt);
       const plans = notifier.ringsInPage ? source.plans.filter(({ kind }) => kind === 'alarm') : [];
-      return syncNotifications(notifier, { source: { ...source, plans }, wording, since, accepts: rings }, attempt);
+      return syncNotifications(
+        notifier,
+        { source: { ...source, plans }, wording, since, accepts: rings },
+        attempt,
+      );
     });
 
     return {
       permission,
       alarmPermissions: alarmPermissions ?? {},
       notificationCount: scheduled?.count ?? 0,
-      systemAlarmCount: held.length,
+      systemAlarmCount: held?.length ?? 0,
       scheduledUntil: scheduled?.until === undefined ? undefined : new Date(scheduled.until).toISOString(),
       failure,
     };

@@ -3,8 +3,10 @@ import { useStore } from '@/data/storage/store';
 import { notifier } from '@/lib/platform/notifier';
 import { type AlarmPermission, systemAlarms } from '@/lib/platform/notifier/systemAlarms';
 
+import { currentPlans } from '../context';
 import { scheduler } from './appScheduler';
-import { changeAlertRecord, currentSource, keepSnooze } from './record';
+import { changeAlertRecord, keepSnooze } from './record';
+import { useAlertStatus } from './status';
 
 export type AlertPermission = 'notifications' | AlarmPermission;
 
@@ -13,24 +15,33 @@ async function askForNotifications(): Promise<void> {
   changeAlertRecord({ hasAskedPermission: true });
 }
 
-/** Call it after saving something that alerts. Each of the system's prompts is shown once. */
-export async function askForAlertPermission(): Promise<void> {
-  const { settings, alerts } = useStore.getState();
-  if (!settings.notificationsEnabled) return;
-  if (!alerts.hasAskedPermission) await askForNotifications();
+async function askOnce(needsAlarms: () => boolean): Promise<void> {
+  if (!useStore.getState().alerts.hasAskedPermission) await askForNotifications();
   const canAsk = (await systemAlarms?.getPermissions())?.alarmKit === 'undetermined';
-  if (canAsk && currentSource().plans.some(({ kind }) => kind === 'alarm')) await fixPermission('alarmKit');
+  if (canAsk && needsAlarms()) await fixPermission('alarmKit');
 }
 
-/** Shows the system's prompt while it still has one, and its settings after that. */
+/** Call it after saving something that alerts. Each of the system's prompts is shown once. */
+export async function askForAlertPermission(): Promise<void> {
+  if (!useStore.getState().settings.notificationsEnabled) return;
+  await askOnce(() => currentPlans().some(({ kind }) => kind === 'alarm'));
+}
+
+/** Shows the system's prompt the first time, and its settings after that. */
 export async function fixPermission(permission: AlertPermission): Promise<void> {
+  const wasRefused =
+    useStore.getState().alerts.hasAskedPermission || useAlertStatus.getState().permission === 'denied';
   if (permission !== 'notifications') await systemAlarms?.requestPermission(permission);
-  else if ((await notifier.permissionState()) === 'denied') await notifier.openSettings?.();
+  else if (wasRefused && notifier.openSettings) await notifier.openSettings();
   else await askForNotifications();
   await scheduler.refill();
 }
 
-export async function ringTestAlarm(): Promise<void> {
+/** Resolves to whether it will ring. */
+export async function ringTestAlarm(): Promise<boolean> {
+  await askOnce(() => true);
   keepSnooze(testSnooze(new Date()));
-  await askForAlertPermission();
+  const isComplete = await scheduler.refill();
+  const { notificationCount, systemAlarmCount } = useAlertStatus.getState();
+  return isComplete && notificationCount + systemAlarmCount > 0;
 }

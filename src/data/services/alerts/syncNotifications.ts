@@ -29,7 +29,10 @@ interface Request {
 }
 
 /** One more than the budget, to tell whether any wait beyond it. */
-function wantedAlerts({ source, since, accepts }: Request, pending: Map<string, PendingAlert>): PlannedAlert[] {
+function wantedAlerts(
+  { source, since, accepts }: Request,
+  pending: Map<string, PendingAlert>,
+): PlannedAlert[] {
   const now = Date.now();
   const { handedOver } = useStore.getState().alerts;
   const hasFired = ({ id }: PlannedAlert): boolean => !pending.has(id) && (handedOver[id] ?? Infinity) <= now;
@@ -52,7 +55,8 @@ function remember(fireTimes: Map<string, number>, pendingIds: Set<string>): void
   const oldest = Date.now() - REMEMBERED_MS;
   const kept = [...fireTimes].filter(([id, at]) => pendingIds.has(id) || (at > oldest && at <= Date.now()));
   const { handedOver } = useStore.getState().alerts;
-  const isSame = kept.length === Object.keys(handedOver).length && kept.every(([id, at]) => handedOver[id] === at);
+  const isSame =
+    kept.length === Object.keys(handedOver).length && kept.every(([id, at]) => handedOver[id] === at);
   if (!isSame) changeAlertRecord({ handedOver: Object.fromEntries(kept) });
 }
 

@@ -45,7 +45,7 @@ function hasLostRing(before: Plan, source: AlertSource, now: Date): boolean {
 export async function syncSystemAlarms(
   system: SystemAlarms,
   source: AlertSource,
-  heldBefore: readonly Plan[],
+  heldBefore: readonly Plan[] = [],
 ): Promise<Plan[]> {
   const now = new Date();
   const { alarm, snooze, dismiss, missedAlarm } = currentTexts(alertMessages);

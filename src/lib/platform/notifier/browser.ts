@@ -63,7 +63,9 @@ export function createBrowserNotifier(playSound: (name: SoundName) => Promise<vo
 
   function deliverDue(): void {
     const now = Date.now();
-    const due = [...waiting.values()].filter(({ fireAt }) => fireAt <= now).sort((a, b) => a.fireAt - b.fireAt);
+    const due = [...waiting.values()]
+      .filter(({ fireAt }) => fireAt <= now)
+      .sort((a, b) => a.fireAt - b.fireAt);
     for (const { alert } of due) waiting.delete(alert.id);
     wait();
     for (const { alert, fireAt } of due) if (now - fireAt < TOO_LATE_MS) deliver(alert);

@@ -71,7 +71,12 @@ function subscribe(listener: (event: AlertEvent) => void): () => void {
     handleNotification: async ({ request }) => {
       // In the open app, the ringing screen stands in for an alarm's banner and sound.
       const shows = payloadOf(request).kind !== 'alarm';
-      return { shouldShowBanner: shows, shouldShowList: shows, shouldPlaySound: shows, shouldSetBadge: false };
+      return {
+        shouldShowBanner: shows,
+        shouldShowList: shows,
+        shouldPlaySound: shows,
+        shouldSetBadge: false,
+      };
     },
   });
   const answer = (response: Notifications.NotificationResponse): void => {

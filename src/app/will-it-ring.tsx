@@ -1,0 +1,1 @@
+export { WillItRingScreen as default } from '@/components/alerts/WillItRingScreen';

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { useTexts } from '@/components/hooks/context';
+import { Toggle } from '@/components/ui/Toggle';
+import { changeSettings, useStore } from '@/data/storage/store';
+
+import { alertScreenMessages } from './messages';
+
+export function MasterSwitch(): ReactNode {
+  const t = useTexts(alertScreenMessages);
+  return (
+    <Toggle
+      label={t.masterSwitch}
+      caption={t.masterSwitchHint}
+      value={useStore(({ settings }) => settings.notificationsEnabled)}
+      onChange={(notificationsEnabled) => changeSettings({ notificationsEnabled })}
+      testID="alerts-toggle"
+    />
+  );
+}
