@@ -11,8 +11,11 @@ import { useAlertStatus } from './status';
 export type AlertPermission = 'notifications' | AlarmPermission;
 
 async function askForNotifications(): Promise<void> {
+  const noteAsked = (): void => changeAlertRecord({ hasAskedPermission: true });
+  // A browser's prompt can be ignored for good, and the banner must not wait for that.
+  if (notifier.ringsInPage) noteAsked();
   if ((await notifier.permissionState()) === 'undetermined') await notifier.requestPermission();
-  changeAlertRecord({ hasAskedPermission: true });
+  noteAsked();
 }
 
 async function askOnce(needsAlarms: () => boolean): Promise<void> {
@@ -39,7 +42,7 @@ export async function fixPermission(permission: AlertPermission): Promise<void> 
 
 /** Resolves to whether it will ring. */
 export async function ringTestAlarm(): Promise<boolean> {
-  await askOnce(() => true);
+  if (!notifier.ringsInPage) await askOnce(() => true);
   keepSnooze(testSnooze(new Date()));
   const isComplete = await scheduler.refill();
   const { notificationCount, systemAlarmCount } = useAlertStatus.getState();

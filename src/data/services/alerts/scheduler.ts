@@ -85,6 +85,7 @@ export function createScheduler(adapters: AlertAdapters): Scheduler {
     planned = [];
     noteChange(LAUNCH_DELAY_MS);
     const systemEvents = adapters.systemAlarms?.addListener('onEvents', refillNow);
+    const watching = adapters.notifier.watchPermission?.(refillNow).catch(reportFailure);
     const stops = [
       useStore.subscribe(() => noteChange(SETTLE_MS)),
       useClock.subscribe(() => noteChange(SETTLE_MS)),
@@ -106,6 +107,7 @@ export function createScheduler(adapters: AlertAdapters): Scheduler {
     return () => {
       stops.forEach((stop) => stop());
       systemEvents?.remove();
+      void watching?.then((stop) => stop?.());
       clearTimeout(settling);
       clearTimeout(retrying);
     };

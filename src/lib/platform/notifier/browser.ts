@@ -88,6 +88,12 @@ export function createBrowserNotifier(playSound: (name: SoundName) => Promise<vo
     async requestPermission() {
       if (canNotify()) await Notification.requestPermission();
     },
+    async watchPermission(listener) {
+      if (!canNotify()) return () => undefined;
+      const status = await navigator.permissions.query({ name: 'notifications' });
+      status.addEventListener('change', listener);
+      return () => status.removeEventListener('change', listener);
+    },
     ringsInPage: true,
     subscribe(listener) {
       listeners.add(listener);

@@ -43,6 +43,8 @@ export interface Notifier {
   clearDelivered(id: string): Promise<void>;
   permissionState(): Promise<PermissionState>;
   requestPermission(): Promise<void>;
+  /** Only a browser's permission can change without the app being left and resumed. */
+  watchPermission?(listener: () => void): Promise<() => void>;
   /** Absent in a browser, whose settings no page can open. */
   openSettings?(): Promise<void>;
   /** True of a page, which rings by itself and only while it is open. */
