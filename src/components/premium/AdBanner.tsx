@@ -1,5 +1,37 @@
-import type { ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useKeyboardCover } from '@/components/hooks/keyboard';
+import { useStore } from '@/data/storage/store';
+import { withTimeLimit } from '@/lib/timeLimit';
+import { size, space } from '@/theme/tokens';
+
+import { adSlot } from './adSlot';
+
+export const AD_TIME_LIMIT_MS = 2000;
+
+/** The slot has its height from the start, so an ad that arrives moves no control under a finger. */
+function Slot(): ReactNode {
+  const [{ Ad }, setShown] = useState<{ Ad?: ComponentType }>({});
+  const isTyping = useKeyboardCover() > 0;
+  useEffect(() => {
+    // A slow or failed ad is no concern of the user's: the slot stays empty.
+    withTimeLimit(adSlot.request(), AD_TIME_LIMIT_MS).then(
+      (banner) => setShown({ Ad: banner }),
+      () => setShown({}),
+    );
+  }, []);
+
+  if (isTyping) return null;
+  return (
+    <View style={styles.slot} testID={Ad ? 'ad-slot' : 'ad-space'}>
+      {Ad && <Ad />}
+    </View>
+  );
+}
 
 export function AdBanner(): ReactNode {
-  return null;
+  return useStore((state) => state.premium.isPremium) ? null : <Slot />;
 }
+
+const styles = StyleSheet.create({ slot: { height: size.target, marginTop: space.sm, overflow: 'hidden' } });

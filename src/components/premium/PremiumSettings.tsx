@@ -1,5 +1,102 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useTexts } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { SettingsCard } from '@/components/ui/SettingsCard';
+import { reportFailure } from '@/data/services/notices';
+import { loadOffer, restorePurchases, type StoreOutcome, subscribe } from '@/data/services/premium/actions';
+import { useStoreContact } from '@/data/services/premium/status';
+import { useStore } from '@/data/storage/store';
+import { billing as deviceBilling } from '@/lib/platform/billing';
+import type { Billing, BillingProblem, Offer } from '@/lib/platform/billing/billing';
+
+import { premiumMessages } from './messages';
+
+function Price({ offer }: { offer: Offer | BillingProblem | undefined }): ReactNode {
+  const t = useTexts(premiumMessages);
+  if (typeof offer === 'object') return <AppText variant="strong">{t.price(offer)}</AppText>;
+  const absence = offer === 'noStore' ? t.outcomes.noStore : t.noPrice;
+  return <AppText tone="textSecond">{offer ? absence : t.loadingPrice}</AppText>;
+}
+
+function Subscription({ billing }: { billing: Billing }): ReactNode {
+  const t = useTexts(premiumMessages);
+  const isPremium = useStore((state) => state.premium.isPremium);
+  const { isPending, problem } = useStoreContact();
+  const [offer, setOffer] = useState<Offer | BillingProblem>();
+  const [outcome, setOutcome] = useState<StoreOutcome | 'waiting'>();
+  const isWaiting = outcome === 'waiting';
+
+  // A price that could not be loaded gets another try with each tap.
+  const isPriceWanted = typeof offer !== 'object' && !isWaiting;
+  useEffect(() => {
+    if (isPriceWanted) void loadOffer(billing).then(setOffer);
+  }, [billing, isPriceWanted]);
+
+  const run = (action: typeof subscribe): void => {
+    setOutcome('waiting');
+    void action(billing).then(setOutcome);
+  };
+
+  // Success and a cancel need no words.
+  const complaints: Partial<Record<StoreOutcome, string>> = t.outcomes;
+  const complaint = outcome && !isWaiting ? complaints[outcome] : undefined;
+  return (
+    <>
+      {isPremium ? (
+        <AppText variant="strong" aria-live="polite" testID="premium-active">
+          {t.active}
+        </AppText>
+      ) : (
+        <Price offer={offer} />
+      )}
+      {isPremium && problem && <AppText tone="textSecond">{t.unconfirmed}</AppText>}
+      {isPending && <Banner message={t.pending} />}
+      {complaint && <Banner message={complaint} testID="premium-outcome" />}
+      {!isPremium && (
+        <Button
+          label={t.subscribe}
+          disabled={isWaiting}
+          onPress={() => run(subscribe)}
+          testID="premium-subscribe"
+        />
+      )}
+      <View>
+        <Button
+          kind="link"
+          label={t.restore}
+          disabled={isWaiting}
+          onPress={() => run(restorePurchases)}
+          testID="premium-restore"
+        />
+        <Button
+          kind="link"
+          label={t.manage}
+          onPress={() => billing.manage().catch(reportFailure)}
+          testID="premium-manage"
+        />
+      </View>
+      <AppText variant="caption" tone="textSecond">
+        {t.terms}
+      </AppText>
+    </>
+  );
+}
 
 export function PremiumSettings(): ReactNode {
-  return null;
+  const t = useTexts(premiumMessages);
+  return (
+    <SettingsCard title={t.title} caption={t.caption}>
+      {deviceBilling ? (
+        <Subscription billing={deviceBilling} />
+      ) : (
+        <AppText tone="textSecond" testID="premium-no-store">
+          {t.outcomes.noStore}
+        </AppText>
+      )}
+    </SettingsCard>
+  );
 }

@@ -2,7 +2,10 @@ import type { Instant } from '@/lib/dates/wallClock';
 
 export interface PremiumRecord {
   isPremium: boolean;
+  /** When the store last answered. */
   checkedAt?: Instant;
+  /** When the store was last asked. */
+  askedAt?: Instant;
 }
 
 export const initialPremium: PremiumRecord = { isPremium: false };

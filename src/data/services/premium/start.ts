@@ -1,3 +1,22 @@
-export function startPremium(): () => void {
-  return () => undefined;
+import { reportFailure } from '@/data/services/notices';
+import { billing as deviceBilling } from '@/lib/platform/billing';
+import { lifecycle } from '@/lib/platform/lifecycle';
+
+import { catchUpWithStore, checkStatus, finishPurchases, useStoreContact } from './status';
+
+/** Nothing waits for the store: screens show the stored status until it answers. */
+export function startPremium(billing = deviceBilling): () => void {
+  if (!billing) return () => undefined;
+  const catchUp = (): void => void catchUpWithStore(billing).catch(reportFailure);
+  const stops = [
+    lifecycle.subscribe((presence) => presence === 'active' && catchUp()),
+    billing.onChange(
+      () => void Promise.all([checkStatus(billing), finishPurchases(billing)]).catch(reportFailure),
+    ),
+  ];
+  catchUp();
+  return () => {
+    stops.forEach((stop) => stop());
+    useStoreContact.setState({}, true);
+  };
 }

@@ -1,0 +1,37 @@
+import type { PremiumRecord } from '@/data/device/premium';
+import { HOUR_MS, type Instant, MINUTE_MS } from '@/lib/dates/wallClock';
+import type { Status } from '@/lib/platform/billing/billing';
+
+export const CHECK_INTERVAL_MS = HOUR_MS;
+export const OFFLINE_ALLOWANCE_MS = 7 * 24 * HOUR_MS;
+
+/** The system corrects its clock by less than this. */
+const CLOCK_SLACK_MS = MINUTE_MS;
+
+const msSince = (instant: Instant | undefined, now: Date): number =>
+  instant === undefined ? Infinity : now.getTime() - Date.parse(instant);
+
+const wasClockSetBack = ({ askedAt }: PremiumRecord, now: Date): boolean =>
+  msSince(askedAt, now) < -CLOCK_SLACK_MS;
+
+export function isCheckDue(record: PremiumRecord, now: Date): boolean {
+  return msSince(record.askedAt, now) >= CHECK_INTERVAL_MS || wasClockSetBack(record, now);
+}
+
+/** Once the clock was set back, the last answer's age is unknown, and it earns no allowance. */
+export function asked(record: PremiumRecord, now: Date): PremiumRecord {
+  const checkedAt = wasClockSetBack(record, now) ? undefined : record.checkedAt;
+  return { ...record, checkedAt, askedAt: now.toISOString() };
+}
+
+export const answered = ({ active, checkedAt }: Status): PremiumRecord => ({
+  isPremium: active,
+  checkedAt,
+  askedAt: checkedAt,
+});
+
+/** What holds with no new answer. It is the same object while nothing changes. */
+export function unanswered(record: PremiumRecord, now: Date): PremiumRecord {
+  const hasLapsed = record.isPremium && msSince(record.checkedAt, now) > OFFLINE_ALLOWANCE_MS;
+  return hasLapsed ? { ...record, isPremium: false } : record;
+}

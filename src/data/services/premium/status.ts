@@ -1,0 +1,61 @@
+import { create } from 'zustand';
+
+import type { PremiumRecord } from '@/data/device/premium';
+import { answered, asked, isCheckDue, unanswered } from '@/data/premium/rules';
+import { commit, useStore } from '@/data/storage/store';
+import { type Billing, type BillingProblem, problemOf, type Status } from '@/lib/platform/billing/billing';
+import { withTimeLimit } from '@/lib/timeLimit';
+
+export const STORE_TIME_LIMIT_MS = 15_000;
+
+export interface StoreContact {
+  /** A purchase is waiting for payment or approval. */
+  isPending?: boolean;
+  /** Why the latest call in the background failed. Settings mentions it; nothing else is disturbed. */
+  problem?: BillingProblem;
+}
+
+export const useStoreContact = create<StoreContact>(() => ({}));
+
+let checksInFlight = 0;
+
+const current = (): PremiumRecord => useStore.getState().premium;
+
+function keep(premium: PremiumRecord): void {
+  if (premium !== current()) commit({ premium });
+}
+
+function noteProblem(error: unknown): undefined {
+  useStoreContact.setState({ problem: problemOf(error) });
+  return undefined;
+}
+
+export function adoptStatus(status: Status): void {
+  keep(answered(status));
+  useStoreContact.setState({ isPending: status.pending, problem: undefined });
+}
+
+export async function checkStatus(billing: Billing): Promise<void> {
+  const question = asked(current(), new Date());
+  keep(question);
+  checksInFlight += 1;
+  const status = await withTimeLimit(billing.getStatus(), STORE_TIME_LIMIT_MS).catch(noteProblem);
+  checksInFlight -= 1;
+  // A purchase, a restore or a later check has overtaken this one.
+  if (current() !== question) return;
+  if (status) adoptStatus(status);
+  else keep(unanswered(question, new Date()));
+}
+
+/** True if there was a purchase to finish. A failure is tried again at the next launch or resume. */
+export async function finishPurchases(billing: Billing): Promise<boolean> {
+  return (await withTimeLimit(billing.finishPurchases(), STORE_TIME_LIMIT_MS).catch(noteProblem)) ?? false;
+}
+
+/** Finishing cannot wait for the hourly check, and what it finds is news that calls for one. */
+export async function catchUpWithStore(billing: Billing): Promise<void> {
+  const hasNews = await finishPurchases(billing);
+  const now = new Date();
+  if (hasNews || isCheckDue(current(), now)) await checkStatus(billing);
+  else if (checksInFlight === 0) keep(unanswered(current(), now));
+}

@@ -1,0 +1,16 @@
+import { storeBilling } from '@modules/store-billing';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { Billing } from './billing';
+import { nativeBilling } from './nativeBilling';
+
+export function deviceStore(): Billing | undefined {
+  const { extra, android } = Constants.expoConfig ?? {};
+  const productId: string | undefined = extra?.premiumProductId;
+  const playLicenseKey: string = extra?.playLicenseKey ?? '';
+  // Without Play's key no purchase could be verified, so none may be sold.
+  const canVerify = Platform.OS !== 'android' || playLicenseKey !== '';
+  if (!storeBilling || !productId || !canVerify) return undefined;
+  return nativeBilling(storeBilling, { productId, playLicenseKey, androidPackage: android?.package ?? '' });
+}

@@ -1,0 +1,4 @@
+import type * as device from './deviceStore';
+
+/** A browser has no app store. */
+export const deviceStore: typeof device.deviceStore = () => undefined;

@@ -1,0 +1,1 @@
+export default { configure: jest.fn(), refresh: jest.fn(async () => ({ isConnected: true })) };
