@@ -6,6 +6,7 @@ import { TitleField } from '@/components/form/TextField';
 import { useTexts } from '@/components/hooks/context';
 import { glyphs } from '@/components/ui/glyphs';
 import { subjectLabel } from '@/data/modules/care';
+import { subjectPage } from '@/data/modules/care/links';
 import { careMessages } from '@/data/modules/care/messages';
 
 const KINDS = ['pet', 'plant'] as const;
@@ -18,6 +19,7 @@ export function SubjectEditor(): ReactNode {
       collection="careSubjects"
       title={useTexts(subjectLabel)}
       blank={{ kind: 'pet' }}
+      pageOf={subjectPage}
       nameOf={({ name }) => name}
     >
       {(form, isNew) => (

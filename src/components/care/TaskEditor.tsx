@@ -52,7 +52,11 @@ function ActionField(field: FieldProps<string>): ReactNode {
 
 function SubjectName({ id }: { id: string }): ReactNode {
   const name = useStore((state) => findRecord(state, 'careSubjects', id)?.name);
-  return <AppText variant="titleField">{name}</AppText>;
+  return (
+    <AppText variant="subheading" tone="textSecond">
+      {name}
+    </AppText>
+  );
 }
 
 export function TaskEditor(): ReactNode {

@@ -44,6 +44,7 @@ export function ChecklistField({
             trailing={
               <IconButton
                 icon={X}
+                edge
                 label={t.remove(item.text)}
                 onPress={() => onChange(value.filter((_, i) => i !== index))}
               />

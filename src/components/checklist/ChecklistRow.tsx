@@ -61,8 +61,7 @@ export function ChecklistRow({ text, detail, checked, onToggle, trailing, testID
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  // The button's icon, not its wider target, lines up with the content.
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
   target: { flex: 1, gap: space.md, paddingVertical: space.sm },
   ring: { borderWidth: 1.5, borderColor: colors.textThird },
   text: { flex: 1 },

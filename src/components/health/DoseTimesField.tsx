@@ -33,6 +33,7 @@ export function DoseTimesField({ value: times, onChange, error }: FieldProps<Tim
           {times.length > 1 && (
             <IconButton
               icon={X}
+              edge
               label={t.removeTime(t.doseNumber(index + 1))}
               onPress={() => onChange(times.filter((_, i) => i !== index))}
               style={styles.remove}

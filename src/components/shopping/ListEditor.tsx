@@ -4,6 +4,7 @@ import { RecordEditor } from '@/components/form/RecordEditor';
 import { TitleField } from '@/components/form/TextField';
 import { useTexts } from '@/components/hooks/context';
 import { listLabel } from '@/data/modules/shopping';
+import { listPage } from '@/data/modules/shopping/links';
 import { shoppingMessages } from '@/data/modules/shopping/messages';
 
 export function ListEditor(): ReactNode {
@@ -13,6 +14,7 @@ export function ListEditor(): ReactNode {
       collection="shoppingLists"
       title={useTexts(listLabel)}
       blank={{}}
+      pageOf={listPage}
       nameOf={({ name }) => name}
     >
       {(form, isNew) => <TitleField label={t.listName} autoFocus={isNew} {...form.field('name')} />}

@@ -31,6 +31,7 @@ function ItemRow({ item }: { item: ShoppingItem }): ReactNode {
         <IconButton
           icon={Pencil}
           tone="textThird"
+          edge
           label={t.editItem(item.text)}
           onPress={() => router.push(itemEditor(item.id))}
         />

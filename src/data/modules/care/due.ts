@@ -1,9 +1,10 @@
 import { outcomesOf } from '@/data/agenda/completions';
 import { agendaMessages } from '@/data/agenda/messages';
+import { overdueItems } from '@/data/agenda/missed';
 import { nextOpen } from '@/data/agenda/occurrences';
 import type { Plan } from '@/data/agenda/plan';
 import type { ModuleContext } from '@/data/module';
-import { addDays, type Day, LAST_DAY, laterDay } from '@/lib/dates/days';
+import { type Day, LAST_DAY } from '@/lib/dates/days';
 import { formatRelativeDay } from '@/lib/dates/format';
 import { sortedBy } from '@/lib/groups';
 
@@ -13,16 +14,13 @@ import { type CareRecords, plannerFor, tasksOf } from './tasks';
 export interface DueTask {
   id: string;
   task: CareTask;
-  /** The first day that still waits for a tick. */
+  /** The missed day that still waits for a tick, or else the next one. */
   day: Day;
   isOverdue: boolean;
 }
 
-export function dueDayOf(plan: Plan): Day {
-  let from = plan.trackedFrom ?? plan.start;
-  for (const [day, { clearsEarlier }] of plan.outcomes)
-    if (clearsEarlier) from = laterDay(from, addDays(day, 1));
-  return nextOpen(plan, from)?.dueDay ?? LAST_DAY;
+export function dueDayOf(plan: Plan, today: Day): Day {
+  return (overdueItems(plan, today)[0] ?? nextOpen(plan, today))?.dueDay ?? LAST_DAY;
 }
 
 /** One pet's or plant's tasks, the most pressing first. */
@@ -33,7 +31,7 @@ export function dueTasksOf(
 ): DueTask[] {
   const planOf = plannerFor(subject, locale.language);
   const tasks = tasksOf(careTasks, subject.id).map((task) => {
-    const day = dueDayOf(planOf(task, outcomesOf(completions, task.id)));
+    const day = dueDayOf(planOf(task, outcomesOf(completions, task.id)), today);
     return { id: task.id, task, day, isOverdue: day < today };
   });
   return sortedBy(tasks, ({ day }) => day);

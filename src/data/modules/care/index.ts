@@ -30,7 +30,7 @@ export const careModule = defineModule({
     { label: careTaskLabel, glyph: 'plant', href: '/pets-plants/task-edit' },
   ],
   tile(data, { today, locale: { language } }) {
-    const due = carePlans(data, language).filter((plan) => dueDayOf(plan) <= today);
+    const due = carePlans(data, language).filter((plan) => dueDayOf(plan, today) <= today);
     return { figure: String(due.length), caption: careMessages[language].tasksDue(due.length) };
   },
   plans: (data, { locale }) => carePlans(data, locale.language),

@@ -41,7 +41,10 @@ export const plansOfTrip = memoEach(
       start: addDays(startDate, 1),
       repeat: DAILY,
       endDate,
-      outcomes: outcomes.size === 0 ? NO_OUTCOMES : new Map([...outcomes].filter(([day]) => day > startDate)),
+      outcomes:
+        outcomes.size === 0
+          ? NO_OUTCOMES
+          : new Map([...outcomes].filter(([day]) => day > startDate && day <= endDate)),
       alerts: [],
     };
     return [firstDay, otherDays];
