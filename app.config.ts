@@ -1,13 +1,118 @@
 import type { ExpoConfig } from 'expo/config';
 
+import permissions from './plugins/android-permissions.json';
+
+const APP_ID = process.env.APP_ID || 'app.dailylifeorganizer';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+const PREMIUM_PRODUCT_ID = process.env.PREMIUM_PRODUCT_ID || 'premium_monthly';
+
+// This file cannot import the app's tokens and messages. plugins/prebuild.test.ts holds them equal.
+const STONE = '#F4F1E8';
+const NIGHT = '#0B0E13';
+const BLUE = '#2B5FA6';
+const NAME = { en: 'Daily Life Organizer', tr: 'Günlük Yaşam Ajandası' };
+
+const en = {
+  NSAlarmKitUsageDescription: 'Your alarms ring on time, also in Silent mode and during a Focus.',
+  NSFaceIDUsageDescription: 'Face ID unlocks the app, so that only you see your records.',
+};
+const tr: typeof en = {
+  NSAlarmKitUsageDescription: 'Alarmlarınız, Sessiz mod veya Odak açıkken de zamanında çalar.',
+  NSFaceIDUsageDescription: 'Kayıtlarınızı yalnızca siz görün diye uygulamanın kilidi Face ID ile açılır.',
+};
+
 const config: ExpoConfig = {
-  name: 'Daily Life Organizer',
+  name: NAME.en,
   slug: 'daily-life-organizer',
   scheme: 'dailyorganizer',
   version: '1.0.0',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  plugins: ['expo-router'],
+  icon: './assets/images/icon.png',
+  primaryColor: BLUE,
+  locales: {
+    en: { ios: en },
+    tr: { ios: { ...tr, CFBundleDisplayName: NAME.tr }, android: { app_name: NAME.tr } },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      ...en,
+      CFBundleAllowMixedLocalizations: true,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Backup',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['public.json'],
+        },
+      ],
+    },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: STONE,
+      foregroundImage: './assets/images/icon-foreground.png',
+      monochromeImage: './assets/images/icon-monochrome.png',
+    },
+    // Each module's manifest declares the permissions that it needs.
+    blockedPermissions: permissions.blocked,
+    // File managers and mail apps often label a JSON file as plain bytes.
+    intentFilters: ['application/json', 'application/octet-stream'].map((mimeType) => ({
+      action: 'VIEW',
+      category: ['DEFAULT'],
+      data: { scheme: 'content', mimeType },
+    })),
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png' },
+  plugins: [
+    './plugins/withLocalOnlyData',
+    './plugins/withSceneLifeCycle',
+    './plugins/withSystemAlarms',
+    [
+      './plugins/withGradleSettings',
+      {
+        // The default is 6, which 300 long notes fill.
+        AsyncStorage_db_size_in_MB: '1024',
+        // The alarm module uses java.time and notification channels.
+        'android.minSdkVersion': '26',
+        'org.gradle.jvmargs': '-Xmx4g -XX:MaxMetaspaceSize=1g',
+      },
+    ],
+    'expo-router',
+    'expo-background-task',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    // iOS then hands over a copy of an opened backup, which the app may read and delete.
+    ['expo-file-system', { supportsOpeningDocumentsInPlace: false }],
+    'expo-localization',
+    [
+      'expo-notifications',
+      {
+        icon: './assets/images/icon-notification.png',
+        color: BLUE,
+        sounds: ['alarm', 'bell', 'chime', 'drop'].map((name) => `./assets/sounds/${name}.wav`),
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 160,
+        backgroundColor: STONE,
+        dark: { image: './assets/images/splash-dark.png', backgroundColor: NIGHT },
+      },
+    ],
+  ],
+  extra: { premiumProductId: PREMIUM_PRODUCT_ID },
   experiments: { reactCompiler: true },
 };
 
