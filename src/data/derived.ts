@@ -6,6 +6,9 @@ import { type CollectionName, modules, type Records, type RegisteredModule } fro
 
 type Derive<Result> = (module: RegisteredModule, records: Records, context: ModuleContext) => Result;
 
+// One shared list, so that a change to a module without plans leaves `allPlans` as it is.
+const NOTHING: readonly never[] = [];
+
 /** Derives again only when the module's own collections, those in `shared`, or the context changed. */
 export function cachedPerModule<Result>(
   derive: Derive<Result>,
@@ -19,12 +22,12 @@ export function cachedPerModule<Result>(
 }
 
 export const modulePlans = cachedPerModule(
-  (module, records, context) => module.plans?.(records, context) ?? [],
+  (module, records, context) => module.plans?.(records, context) ?? NOTHING,
   ['completions'],
 );
 
 export const moduleSearchEntries = cachedPerModule(
-  (module, records, context) => module.searchEntries?.(records, context) ?? [],
+  (module, records, context) => module.searchEntries?.(records, context) ?? NOTHING,
 );
 
 export const moduleTile = cachedPerModule(

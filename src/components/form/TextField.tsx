@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ComponentPropsWithRef, type ReactNode, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { themedStyles, useTheme } from '@/theme/theme';
@@ -7,7 +7,7 @@ import { radius, size, space, typography } from '@/theme/tokens';
 import { Field } from './Field';
 import type { FieldProps } from './useForm';
 
-type InputProps = ComponentProps<typeof TextInput>;
+type InputProps = ComponentPropsWithRef<typeof TextInput>;
 
 /** A bare text input in the app's colours. */
 export function Input({ style, ...rest }: InputProps): ReactNode {

@@ -10,7 +10,9 @@ import { Toggle } from '@/components/ui/Toggle';
 import { switchAlarmOff, switchAlarmOn } from '@/data/modules/reminders/actions';
 import type { OverviewRow } from '@/data/modules/reminders/overview';
 import { reminderEditor } from '@/data/modules/reminders/plans';
+import type { Reminder } from '@/data/modules/reminders/schema';
 import { pausedUntil, upcoming } from '@/data/modules/reminders/timing';
+import { askForAlertPermission } from '@/data/services/alerts/permission';
 import { useClock } from '@/data/services/clock';
 import { reportFailure } from '@/data/services/notices';
 import { formatRelativeDay, formatTime, formatWhen } from '@/lib/dates/format';
@@ -20,6 +22,12 @@ import { describeRepeat } from '@/lib/recurrence/describe';
 
 import { reminderMessages } from './messages';
 import { openOccurrenceMenu } from './occurrenceMenu';
+
+function switchAlarm(alarm: Reminder, isOn: boolean): void {
+  if (!isOn) return switchAlarmOff(alarm, new Date());
+  switchAlarmOn(alarm, new Date());
+  askForAlertPermission().catch(reportFailure);
+}
 
 export function ReminderRow({ reminder, standing, item: listed }: OverviewRow): ReactNode {
   const t = useTexts(reminderMessages);
@@ -52,7 +60,7 @@ export function ReminderRow({ reminder, standing, item: listed }: OverviewRow): 
               bare
               label={t.isOn(title)}
               value={nextRing !== undefined}
-              onChange={(isOn) => (isOn ? switchAlarmOn : switchAlarmOff)(reminder, new Date())}
+              onChange={(isOn) => switchAlarm(reminder, isOn)}
               testID="alarm-switch"
             />
           )}

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useKeyboardCover } from '@/components/hooks/keyboard';
 import { reportFailure } from '@/data/services/notices';
+import { useStorageStatus } from '@/data/storage/persistence';
 import { hideSplash, holdSplash } from '@/lib/platform/splash';
 import { useTheme } from '@/theme/theme';
 
@@ -17,7 +18,8 @@ export function Window({ children }: { children: ReactNode }): ReactNode {
   const { scheme, colors } = useTheme();
   const paddingBottom = useKeyboardCover();
   const [hasFonts, fontError] = useFonts(fonts);
-  const isReady = hasFonts || fontError !== null;
+  const hasLoaded = useStorageStatus((status) => status.phase !== 'loading');
+  const isReady = hasLoaded && (hasFonts || fontError !== null);
 
   useEffect(() => {
     if (fontError) reportFailure(fontError);

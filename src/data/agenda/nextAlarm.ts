@@ -1,6 +1,7 @@
+import { dueAtOf, snoozeOf } from '@/data/alerts/alert';
 import type { Snooze } from '@/data/device/alerts';
 import { addDays } from '@/lib/dates/days';
-import { localPlannedAt, type PlannedAt, plannedDay, toPlannedAt } from '@/lib/dates/wallClock';
+import { localPlannedAt, type PlannedAt, plannedDay } from '@/lib/dates/wallClock';
 
 import { nextOpen, openBetween, openOn } from './occurrences';
 import type { Plan } from './plan';
@@ -19,10 +20,11 @@ export function nextAlarmAt(
   for (const plan of plans) {
     if (plan.kind !== 'alarm') continue;
     for (const occurrence of [...openBetween(plan, today, today), nextOpen(plan, addDays(today, 1))]) {
-      if (occurrence) consider(toPlannedAt(occurrence.dueDay, occurrence.time));
+      if (occurrence) consider(dueAtOf(occurrence));
     }
-    for (const { planId, day, until } of snoozes) {
-      if (planId === plan.id && openOn(plan, day)) consider(localPlannedAt(new Date(until)));
+    for (const snooze of snoozes) {
+      const open = snooze.planId === plan.id && openOn(plan, snooze.day);
+      if (open && snoozeOf(open, [snooze])) consider(localPlannedAt(new Date(snooze.until)));
     }
   }
   return next;

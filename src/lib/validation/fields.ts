@@ -11,7 +11,8 @@ export const TITLE_LIMIT = 120;
 export const BODY_LIMIT = 20_000;
 export const AMOUNT_LIMIT = 999_999_999_999;
 
-const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const isInstant = (value: string): boolean =>
+  isPlannedAt(value.slice(0, 16)) && /^:[0-5]\d\.\d{3}Z$/.test(value.slice(16));
 
 /** An emoji is one character, though JavaScript counts it as two. */
 export function characterCount(value: string): number {
@@ -45,11 +46,9 @@ export const plannedAt = (): StringSchema<string> =>
   checked(anyText(), problem('day'), isPlannedAt).meta({ format: 'plannedAt' });
 
 export const instant = (): StringSchema<string> =>
-  checked(anyText(), problem('day'), (value) => INSTANT.test(value) && !Number.isNaN(Date.parse(value))).meta(
-    {
-      format: 'instant',
-    },
-  );
+  checked(anyText(), problem('day'), isInstant).meta({
+    format: 'instant',
+  });
 
 /** A day no earlier than the sibling field `startField`. */
 export function endDay(startField: string): StringSchema<string> {

@@ -1,7 +1,7 @@
 import type { Occurrence } from '@/data/agenda/plan';
 import { type Day, LAST_DAY } from '@/lib/dates/days';
 import { plannedDay, plannedTime, toPlannedAt } from '@/lib/dates/wallClock';
-import { spelledOut } from '@/lib/recurrence/anchor';
+import { followingDate, spelledOut } from '@/lib/recurrence/anchor';
 import { seriesDays } from '@/lib/recurrence/series';
 
 import type { Reminder, ReminderDraft } from './schema';
@@ -56,15 +56,19 @@ function keepsStart({ reminder, after }: Edit): boolean {
   return daysFrom(plannedDay(reminder.startAt)) === daysFrom(day);
 }
 
+/** A new date drags the rule along with it, which is no change to the rule by the user. */
+function hasOwnRule({ before, after }: Edit): boolean {
+  const [from, to] = [plannedDay(before.startAt), plannedDay(after.startAt)];
+  const expected = before.repeat && from !== to ? followingDate(before.repeat, from, to) : before.repeat;
+  return JSON.stringify(after.repeat) !== JSON.stringify(expected);
+}
+
 /** The ways in which an edit can apply. With more than one, the user is asked. */
 export function editScopes(edit: Edit): Scope[] {
-  const { reminder, day, before, after } = edit;
+  const { reminder, day } = edit;
   const changed = changesOf(edit);
   if (!reminder.repeat || !Object.values(changed).includes(true)) return ['all'];
-  // A new date drags the rule along with it, which is no change to the rule by the user.
-  const isSeriesChange =
-    changed.end || (changed.date ? before.repeat?.freq !== after.repeat?.freq : changed.rule);
-  const one: Scope[] = isSeriesChange ? [] : ['one'];
+  const one: Scope[] = changed.end || hasOwnRule(edit) ? [] : ['one'];
   if (isFirstOccurrence(reminder, day)) return [...one, 'all'];
   if (changed.date || (changed.rule && !keepsStart(edit))) return [...one, 'later'];
   return changed.end && !changed.rule && !changed.time && !changed.content

@@ -109,8 +109,9 @@ function editedLater(records: Records, edit: Edit, now: Date): Patch {
 export function edited(records: Records, edit: Edit, scope: Scope, now: Date): Patch {
   const { reminder, day } = edit;
   if (scope === 'one') return editedOne(records, edit, now);
-  if (scope === 'later' && !isFirstOccurrence(reminder, day)) return editedLater(records, edit, now);
-  const patch = stored(records, now, editedSeries(edit, plannedDay(reminder.startAt), now));
+  if (scope === 'later') return editedLater(records, edit, now);
+  const start = isFirstOccurrence(reminder, day) ? day : plannedDay(reminder.startAt);
+  const patch = stored(records, now, editedSeries(edit, start, now));
   const isReopened = !reminder.repeat && reminder.startAt !== edit.after.startAt;
   return isReopened ? { ...patch, completions: withoutCompletions(records, reminder) } : patch;
 }
