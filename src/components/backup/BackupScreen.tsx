@@ -31,7 +31,8 @@ export function BackupScreen(): ReactNode {
   };
 
   return (
-    <ScrollScreen testID="backup-screen">
+    // A new step shows at the top, so the scroll position starts afresh.
+    <ScrollScreen key={step.name} testID="backup-screen">
       <Header title={t.title} subtitle={t.subtitle} />
       <StepCard step={step} />
       {!fillsScreen(step) && (

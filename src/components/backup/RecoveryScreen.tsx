@@ -1,21 +1,89 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useTexts } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Curtain } from '@/components/ui/Curtain';
-import { persistence, useStorageStatus } from '@/data/storage/persistence';
+import { SettingsCard } from '@/components/ui/SettingsCard';
+import { backups, useBackups } from '@/data/services/backups';
+import { guardRecovery, openRecovery, retryLoading, useRecovery } from '@/data/services/backups/recovery';
+import { countRecords } from '@/data/services/backups/rules';
+import { useStorageStatus } from '@/data/storage/persistence';
+import type { State } from '@/data/storage/store';
 import { commonMessages } from '@/lib/i18n/common';
 
 import { storageMessages } from './messages';
+import { RestoreSources } from './RestoreSources';
+import { fillsScreen, StepCard } from './StepCard';
 
-/** Stands in for the app while its data cannot be opened. It is outside the lock, so it shows no record. */
-export function RecoveryScreen(): ReactNode {
+function Salvaged({ salvaged }: { salvaged: State }): ReactNode {
+  const t = useTexts(storageMessages);
+  const count = countRecords(salvaged);
+  return (
+    <SettingsCard title={t.readable} caption={t.readableCount(count)}>
+      {count > 0 && (
+        <Button
+          kind="secondary"
+          label={t.exportReadable}
+          onPress={() => backups.createBackup(salvaged)}
+          testID="recovery-export"
+        />
+      )}
+      <Button
+        kind="warning"
+        label={count > 0 ? t.keepReadable : t.startEmpty}
+        onPress={() => backups.previewSalvaged(salvaged)}
+        testID="recovery-continue"
+      />
+    </SettingsCard>
+  );
+}
+
+function Unreadable({ cause }: { cause?: string }): ReactNode {
   const t = useTexts(storageMessages);
   const common = useTexts(commonMessages);
+  const { salvaged, isOwnerUnconfirmed, failure } = useRecovery();
+  const step = useBackups((state) => state.step);
+  const isBusy = salvaged !== undefined && fillsScreen(step);
+  useEffect(() => guardRecovery(), []);
+  return (
+    <Curtain
+      key={step.name}
+      icon={LifeBuoy}
+      title={t.unreadable}
+      message={isBusy ? undefined : t.unreadableHint}
+      testID="storage-recovery"
+    >
+      {salvaged && <StepCard step={step} salvaged={salvaged} />}
+      {!isBusy && (
+        <>
+          <AppText variant="caption" tone="textSecond" centered selectable>
+            {cause}
+          </AppText>
+          <Button label={common.tryAgain} onPress={retryLoading} testID="recovery-retry" />
+          {salvaged ? (
+            <>
+              <Salvaged salvaged={salvaged} />
+              <RestoreSources />
+            </>
+          ) : (
+            <Button kind="secondary" label={t.otherWays} onPress={openRecovery} testID="recovery-open" />
+          )}
+          {isOwnerUnconfirmed && <Banner message={t.notConfirmed} />}
+          {failure !== undefined && <Banner message={common.failed(failure)} />}
+        </>
+      )}
+    </Curtain>
+  );
+}
+
+/** Stands in for the app while its data cannot be opened. */
+export function RecoveryScreen(): ReactNode {
+  const t = useTexts(storageMessages);
   const { phase, failure } = useStorageStatus();
   if (phase === 'otherTab') {
     return (
@@ -25,12 +93,5 @@ export function RecoveryScreen(): ReactNode {
   if (phase === 'newer') {
     return <Curtain icon={CircleArrowUp} title={t.newer} message={t.newerHint} testID="storage-newer" />;
   }
-  return (
-    <Curtain icon={LifeBuoy} title={t.unreadable} message={t.unreadableHint} testID="storage-recovery">
-      <AppText variant="caption" tone="textSecond" centered selectable>
-        {failure}
-      </AppText>
-      <Button label={common.tryAgain} onPress={persistence.retryLoading} testID="recovery-retry" />
-    </Curtain>
-  );
+  return <Unreadable cause={failure} />;
 }

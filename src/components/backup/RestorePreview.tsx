@@ -88,7 +88,7 @@ export function RestorePreview({ backup, salvaged }: { backup: Backup; salvaged?
           testID="restore-total"
         />
       </View>
-      <AppText tone="textSecond">{t.previewHint}</AppText>
+      <AppText tone="textSecond">{salvaged ? t.recoveryHint : t.previewHint}</AppText>
       <Button label={t.confirm} onPress={() => backups.confirmRestore(salvaged)} testID="restore-confirm" />
       <Button kind="link" label={common.cancel} onPress={backups.dismiss} testID="restore-cancel" />
     </SettingsCard>

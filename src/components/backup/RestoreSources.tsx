@@ -1,17 +1,19 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useLocale, useTexts, useToday } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { SettingsCard } from '@/components/ui/SettingsCard';
 import { backups, useBackups } from '@/data/services/backups';
 import { reportFailure } from '@/data/services/notices';
 import { formatInstant } from '@/lib/dates/format';
+import { caption } from '@/lib/i18n/messages';
 
 import { backupMessages } from './messages';
 
@@ -44,6 +46,16 @@ export function RestoreSources(): ReactNode {
               title={t.copyKinds[copy.kind]}
               caption={formatInstant(copy.madeAt, today, locale)}
               icon={ICONS[copy.kind]}
+              trailing={
+                <IconButton
+                  icon={Share}
+                  label={t.shareCopy(
+                    caption(t.copyKinds[copy.kind], formatInstant(copy.madeAt, today, locale)),
+                  )}
+                  onPress={() => backups.shareCopy(copy)}
+                  testID="copy-share"
+                />
+              }
               onPress={() => backups.previewCopy(copy)}
               testID={`copy-${copy.kind}`}
             />

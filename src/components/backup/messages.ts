@@ -17,7 +17,8 @@ export const backupMessages = defineMessages({
     chooseFile: 'Restore from a file',
     copies: 'Automatic backups',
     copiesHint: 'The last four weeks, and copies made before a restore. They stay on this device.',
-    noCopies: 'None yet. The first is made soon after you add something.',
+    noCopies: 'None yet. The first is made within a day of your first record.',
+    shareCopy: (name: string) => `Save as a file: ${name}`,
     copyKinds: { weekly: 'Weekly backup', safety: 'Before a restore' },
     erase: 'Erase all data',
     eraseQuestion: 'Erase all data?',
@@ -47,6 +48,8 @@ export const backupMessages = defineMessages({
     counts: (label: string, inBackup: number, present: number) =>
       `${label}: ${inBackup} in the backup, ${present} now`,
     previewHint: 'It replaces everything in the app. A copy of what is here now is kept, so you can go back.',
+    recoveryHint:
+      'It replaces everything in the app. What can be read is kept as a copy. What cannot be read is given up for good.',
     confirm: 'Replace my data',
     restored: 'The backup was restored',
     restoredCount: (count: number) => `The app now holds ${plural(count, 'item')}.`,
@@ -67,7 +70,8 @@ export const backupMessages = defineMessages({
     chooseFile: 'Dosyadan geri yükle',
     copies: 'Otomatik yedekler',
     copiesHint: 'Son dört haftanın yedekleri ve geri yüklemeden önce alınan kopyalar. Bu cihazda kalırlar.',
-    noCopies: 'Henüz yok. İlk kaydınızdan kısa süre sonra alınır.',
+    noCopies: 'Henüz yok. İlk yedek, ilk kaydınızdan sonra bir gün içinde alınır.',
+    shareCopy: (name) => `Dosya olarak kaydet: ${name}`,
     copyKinds: { weekly: 'Haftalık yedek', safety: 'Geri yüklemeden önce' },
     erase: 'Tüm verileri sil',
     eraseQuestion: 'Tüm veriler silinsin mi?',
@@ -97,7 +101,9 @@ export const backupMessages = defineMessages({
     counts: (label, inBackup, present) => `${label}: yedekte ${inBackup}, şu an ${present}`,
     previewHint:
       'Yedek, uygulamadaki her şeyin yerini alır. Geri dönebilmeniz için şimdiki verilerinizin bir kopyası saklanır.',
-    confirm: 'Verilerimi değiştir',
+    recoveryHint:
+      'Yedek, uygulamadaki her şeyin yerini alır. Okunabilen kayıtların bir kopyası saklanır; okunamayanlar kalıcı olarak silinir.',
+    confirm: 'Geri yükle',
     restored: 'Yedek geri yüklendi',
     restoredCount: (count) => `Uygulamada şimdi ${count} kayıt var.`,
     undoRestore: 'Önceki verilere dön',
@@ -162,6 +168,7 @@ export const storageMessages = defineMessages({
     readableCount: (count: number) => `${plural(count, 'item')} can still be read.`,
     exportReadable: 'Export them',
     keepReadable: 'Continue with these',
+    startEmpty: 'Start empty',
   },
   tr: {
     unsaved: 'Son değişiklikleriniz henüz kaydedilemedi. Uygulamayı açık tutun; cihaz doluysa yer açın.',
@@ -180,5 +187,6 @@ export const storageMessages = defineMessages({
     readableCount: (count) => `${count} kayıt hâlâ okunabiliyor.`,
     exportReadable: 'Dışa aktar',
     keepReadable: 'Bunlarla devam et',
+    startEmpty: 'Boş başla',
   },
 });

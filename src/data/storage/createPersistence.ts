@@ -4,6 +4,7 @@ import { messageOf } from '@/lib/errors';
 import type { KeyValueStore } from '@/lib/platform/keyValueTypes';
 
 import { createRepository } from './repository';
+import { salvage } from './salvage';
 import { initialState, type State } from './store';
 import { NewerDataError } from './storedFormat';
 
@@ -22,6 +23,8 @@ export interface Persistence {
   whenLoaded(): Promise<void>;
   /** Loads again after a failure. */
   retryLoading(): Promise<void>;
+  /** What can be read of data that failed to load. */
+  salvage(): Promise<State>;
   /** Resolves once every change made so far is stored, and rejects if one cannot be. */
   flushStore(): Promise<void>;
   /** Stores the changes first and shows them after, so that a failure changes nothing. */
@@ -134,6 +137,7 @@ export function createPersistence(keyValues: KeyValueStore, store: StoreApi<Stat
         lastJob = load();
       })),
     retryLoading: () => inTurn(load),
+    salvage: () => salvage(keyValues),
     replaceStored: (changes) => inTurn(() => replace(changes)),
     purgeStore: () => inTurn(repository.sweep),
   };

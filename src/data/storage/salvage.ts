@@ -1,4 +1,4 @@
-import { type Collection } from '@/data/module';
+import type { Collection } from '@/data/module';
 import { collections } from '@/data/registry';
 import type { KeyValueStore } from '@/lib/platform/keyValueTypes';
 
@@ -12,14 +12,9 @@ import {
   parseRoot,
   type Root,
   ROOT_KEY,
+  type StoredData,
   toState,
 } from './storedFormat';
-
-export interface Salvage {
-  state: State;
-  /** False only when the stored lock setting was read, and is off. */
-  mayBeLocked: boolean;
-}
 
 /** Damage is expected here: what cannot be read is left out. */
 async function readOrSkip<Value>(read: () => Promise<Value>): Promise<Value | undefined> {
@@ -34,15 +29,16 @@ async function readOrSkip<Value>(read: () => Promise<Value>): Promise<Value | un
 /** Without a root, every chunk counts, oldest first. */
 async function findChunks(store: KeyValueStore): Promise<Root['chunks']> {
   const chunks: Root['chunks'] = {};
-  const found = (await store.keys()).flatMap((key) => parseChunkKey(key) ?? []);
+  const found = ((await readOrSkip(() => store.keys())) ?? []).flatMap((key) => parseChunkKey(key) ?? []);
   for (const { collection, id } of found.sort((a, b) => a.id - b.id)) (chunks[collection] ??= []).push(id);
   return chunks;
 }
 
 /** Reads what it can of data that failed to load, one chunk at a time. It writes nothing. */
-export async function salvage(store: KeyValueStore): Promise<Salvage> {
+export async function salvage(store: KeyValueStore): Promise<State> {
   const root = await readOrSkip(async () => parseRoot((await store.read([ROOT_KEY]))[0] ?? '', MIGRATIONS));
-  const data = { ...root?.values };
+  // The lock's setting is lost with the root, and may have been on.
+  const data: StoredData = { ...(root?.values ?? { lock: { enabled: true } }) };
   for (const [name, ids] of Object.entries(root?.chunks ?? (await findChunks(store)))) {
     const collection = (collections as Record<string, Collection<object>>)[name];
     const latest = new Map<unknown, object>();
@@ -52,6 +48,5 @@ export async function salvage(store: KeyValueStore): Promise<Salvage> {
     }
     data[name] = [...latest.values()];
   }
-  const state = toState(data, root?.version ?? MIGRATIONS.length + 1, MIGRATIONS);
-  return { state, mayBeLocked: !root || state.lock.enabled };
+  return toState(data, root?.version ?? MIGRATIONS.length + 1, MIGRATIONS);
 }

@@ -1,6 +1,6 @@
 import { type CollectionName, collectionNames } from '@/data/registry';
 
-import { type Fields, isObject } from './json';
+import { type Fields, isObject, parseJson } from './json';
 import { initialDeviceState, initialState, type State } from './store';
 
 /** The collections, the settings and the device's slices, by name, as some version of the app stored them. */
@@ -41,7 +41,7 @@ export function parseChunkKey(key: string): { collection: string; id: number } |
 export const serializeRoot = (root: Root): string => JSON.stringify(root).padEnd(1025);
 
 export function parseRoot(text: string, migrations: readonly Migration[]): Root {
-  const root: unknown = JSON.parse(text);
+  const root = parseJson(text);
   const { version, values, chunks } = isObject(root) ? root : ({} as Fields);
   const isVersion = typeof version === 'number' && Number.isInteger(version) && version >= 1;
   if (isVersion && version > migrations.length + 1) throw new NewerDataError(`Stored format ${version}`);
@@ -56,7 +56,7 @@ export function parseRoot(text: string, migrations: readonly Migration[]): Root 
 
 export function parseChunk(key: string, text: string | undefined): object[] {
   if (text === undefined) throw new Error(`${key} is missing.`);
-  const items: unknown = JSON.parse(text);
+  const items = parseJson(text);
   if (!Array.isArray(items) || items.length === 0 || !items.every(isObject)) {
     throw new Error(`${key} is damaged.`);
   }

@@ -22,7 +22,7 @@ export interface Files {
   open(uri: string): IncomingFile;
   /** Opens the share sheet, or downloads. Neither tells whether the user kept the file. */
   share(name: string, text: string): Promise<void>;
-  /** Deletes what `share` and `pick` left behind at least this long ago. */
+  /** Deletes what `share` and `open` left behind at least this long ago. */
   clearTemporary(ageMs: number): void;
   folder: PrivateFolder;
 }

@@ -31,14 +31,14 @@ async function writeChecked(directory: Directory, name: string, text: string): P
 /** iOS hands over a copy in an inbox of the app's own. Android lends the original, which must stay. */
 function open(uri: string): IncomingFile {
   const file = new File(uri);
-  const isCopy = Platform.OS === 'ios' && /\/(Documents\/Inbox|Caches\/DocumentPicker)\/[^/]+$/.test(uri);
+  const isCopy = Platform.OS === 'ios' && /\/(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/.test(uri);
   return { size: file.size, text: () => file.text(), release: () => isCopy && discard(file) };
 }
 
 export const files: Files = {
   async pick() {
     // Any type, since Android labels JSON in several ways and users rename files.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS === 'ios' });
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     return assets?.[0] && open(assets[0].uri);
   },
   open,
@@ -53,8 +53,8 @@ export const files: Files = {
     }
   },
   clearTemporary(ageMs) {
-    const inboxes = [new Directory(Paths.cache, 'DocumentPicker'), new Directory(Paths.document, 'Inbox')];
-    for (const item of [outgoing(), unfinished(), ...inboxes].flatMap(contentsOf)) {
+    const inbox = new Directory(Paths.document, 'Inbox');
+    for (const item of [outgoing(), unfinished(), inbox].flatMap(contentsOf)) {
       if (Math.abs(Date.now() - (item.info().modificationTime ?? 0)) >= ageMs) item.delete();
     }
   },

@@ -3,20 +3,22 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { allPlans } from '@/data/derived';
 import { initialBackups } from '@/data/device/backups';
 import { emptyRecords } from '@/data/registry';
-import { currentContext } from '@/data/services/context';
+import { currentContext, currentTexts } from '@/data/services/context';
 import { useDrafts } from '@/data/services/drafts';
+import { openWhenReady } from '@/data/services/destination';
 import { dismissNotice, reportFailure } from '@/data/services/notices';
 import { defaultSettings } from '@/data/settings/defaults';
 import { type Backup, type Fault, InvalidBackup, SIZE_LIMIT } from '@/data/storage/backup/format';
 import { readBackup } from '@/data/storage/backup/read';
-import { writeBackup } from '@/data/storage/backup/write';
+import { fileNameAt, isTooLarge, writeBackup } from '@/data/storage/backup/write';
 import type { Persistence } from '@/data/storage/createPersistence';
 import { commit, type State, useStore } from '@/data/storage/store';
-import { localDay, localPlannedAt, MINUTE_MS } from '@/lib/dates/wallClock';
+import { localDay, MINUTE_MS } from '@/lib/dates/wallClock';
 import { messageOf } from '@/lib/errors';
 import type { Files, IncomingFile } from '@/lib/platform/fileTypes';
 
 import { type Copy, dropOldCopies, listCopies, makeCopy } from './copies';
+import { limitMessages } from './messages';
 import { countRecords, isWeeklyCopyDue } from './rules';
 
 export type Task = 'create' | 'check' | 'restore' | 'erase';
@@ -35,10 +37,11 @@ export interface Backups {
   refreshCopies(): Promise<void>;
   /** Shares the present state, or what was salvaged of it. */
   createBackup(salvaged?: State): Promise<void>;
+  shareCopy(copy: Copy): Promise<void>;
   previewPicked(): Promise<void>;
   previewOpened(uri: string): Promise<void>;
   previewCopy(copy: Copy): Promise<void>;
-  previewSalvaged(salvaged: State): void;
+  previewSalvaged(salvaged: State): Promise<void>;
   /** Restores the previewed backup over the present state, or over what was salvaged of it. */
   confirmRestore(salvaged?: State): Promise<void>;
   eraseAll(): Promise<void>;
@@ -57,10 +60,11 @@ const IDLE: Step = { name: 'idle' };
 function withContent(state: State, { records, settings = state.settings }: Omit<Backup, 'createdAt'>): State {
   const plans = state.alerts.snoozes.length > 0 ? allPlans(records, currentContext()) : [];
   const snoozes = state.alerts.snoozes.filter(({ planId }) => plans.some(({ id }) => id === planId));
-  return { ...state, ...records, settings, alerts: { ...state.alerts, snoozes } };
+  const alerts = snoozes.length < state.alerts.snoozes.length ? { ...state.alerts, snoozes } : state.alerts;
+  return { ...state, ...records, settings, alerts };
 }
 
-export function createBackups(files: Files, persistence: Persistence): Backups {
+export function createBackups(files: Files, persistence: Persistence, onRestored: () => void): Backups {
   const useBackups: Backups['useBackups'] = create(() => ({
     step: IDLE as Step,
     copies: [] as readonly Copy[],
@@ -75,9 +79,9 @@ export function createBackups(files: Files, persistence: Persistence): Backups {
   const inTurn = (job: () => Promise<void>): Promise<void> => (lastJob = lastJob.then(job, job));
 
   function perform(task: Task, work: () => Promise<Step>): Promise<void> {
-    if (currentStep().name === 'working') return Promise.resolve();
     show({ name: 'working', task });
     return inTurn(async () => {
+      show({ name: 'working', task });
       try {
         show(await work());
       } catch (error) {
@@ -105,6 +109,12 @@ export function createBackups(files: Files, persistence: Persistence): Backups {
     }
   }
 
+  /** The app may have locked meanwhile, or have been opened by the file. */
+  function previewFile(open: () => IncomingFile): Promise<void> {
+    openWhenReady('/backup');
+    return perform('check', () => checkFile(open()));
+  }
+
   async function replaceWith(next: State): Promise<void> {
     const present = useStore.getState();
     const changes = Object.entries(next).filter(([name, value]) => present[name as keyof State] !== value);
@@ -118,17 +128,23 @@ export function createBackups(files: Files, persistence: Persistence): Backups {
     const safetyCopy =
       countRecords(before) > 0 ? await makeCopy(files.folder, 'safety', before, new Date()) : undefined;
     await replaceWith(withContent(salvaged ?? useStore.getState(), backup));
+    onRestored();
     // The restore has happened, whatever becomes of the tidying.
     if (safetyCopy) await dropOldCopies(files.folder, safetyCopy).then(refreshCopies).catch(reportFailure);
     return { name: 'restored', count: countRecords(backup.records), safetyCopy };
   }
 
-  async function share(salvaged?: State): Promise<Step> {
-    const now = new Date();
-    const text = await writeBackup(salvaged ?? useStore.getState(), now);
-    await files.share(`daily-organizer-${localPlannedAt(now).replace('T', '-').replace(':', '')}.json`, text);
-    if (!salvaged) commit({ backups: { ...useStore.getState().backups, lastBackupAt: now.toISOString() } });
+  async function share(text: string, madeAt: Date): Promise<Step> {
+    if (isTooLarge(text)) throw new Error(currentTexts(limitMessages).tooLarge);
+    await files.share(fileNameAt(madeAt), text);
     return { name: 'created' };
+  }
+
+  async function backUp(salvaged?: State): Promise<Step> {
+    const now = new Date();
+    const step = await share(await writeBackup(salvaged ?? useStore.getState(), now), now);
+    if (!salvaged) commit({ backups: { ...useStore.getState().backups, lastBackupAt: now.toISOString() } });
+    return step;
   }
 
   async function erase(): Promise<Step> {
@@ -152,17 +168,19 @@ export function createBackups(files: Files, persistence: Persistence): Backups {
   return {
     useBackups,
     refreshCopies,
-    createBackup: (salvaged) => perform('create', () => share(salvaged)),
+    createBackup: (salvaged) => perform('create', () => backUp(salvaged)),
+    shareCopy: ({ name, madeAt }) =>
+      perform('create', async () => share(await files.folder.read(name), new Date(madeAt))),
     // Some browsers never report a cancelled picker, so nothing waits for one.
     previewPicked: () =>
       files.pick().then(
-        (file) => file && perform('check', () => checkFile(file)),
+        (file) => file && previewFile(() => file),
         (error: unknown) => show({ name: 'failed', task: 'check', cause: messageOf(error) }),
       ),
-    previewOpened: (uri) => perform('check', () => checkFile(files.open(uri))),
+    previewOpened: (uri) => previewFile(() => files.open(uri)),
     previewCopy: ({ name }) => perform('check', async () => check(await files.folder.read(name))),
     previewSalvaged: (salvaged) =>
-      void perform('check', async () => check(await writeBackup(salvaged, new Date()))),
+      perform('check', async () => check(await writeBackup(salvaged, new Date()))),
     async confirmRestore(salvaged) {
       const step = currentStep();
       if (step.name === 'preview') await perform('restore', () => restore(step.backup, salvaged));

@@ -8,29 +8,29 @@ import { backups } from '.';
 import { countRecords } from './rules';
 
 /** Leaves launch and resume to the screens. */
-const UPKEEP_DELAY_MS = 10_000;
+const UPKEEP_DELAY_MS = 5000;
 
 /** Away from the screen, timers stop and the app can be killed. A failure shows in the storage banner. */
 function saveIfAway(): void {
   if (lifecycle.current() !== 'active') void Promise.allSettled([flushStore()]);
 }
 
-function upkeep(): void {
+function noteFirstRecord(): void {
   const state = useStore.getState();
-  if (!state.backups.recordsSince && countRecords(state) > 0) {
-    commit({ backups: { ...state.backups, recordsSince: new Date().toISOString() } });
-  }
-  backups.upkeep().catch(reportFailure);
+  if (state.backups.recordsSince || countRecords(state) === 0) return;
+  commit({ backups: { ...state.backups, recordsSince: new Date().toISOString() } });
 }
 
 export function startBackups(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const planUpkeep = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(upkeep, UPKEEP_DELAY_MS);
+    timer = setTimeout(() => backups.upkeep().catch(reportFailure), UPKEEP_DELAY_MS);
   };
   planUpkeep();
+  noteFirstRecord();
   const stops = [
+    useStore.subscribe(noteFirstRecord),
     useStore.subscribe(saveIfAway),
     lifecycle.subscribe((presence) => (presence === 'active' ? planUpkeep() : saveIfAway())),
     useClock.subscribe((clock, before) => clock.today !== before.today && planUpkeep()),

@@ -6,7 +6,7 @@ import { defaultSettings } from '@/data/settings/defaults';
 import { type Settings, settingsSchema } from '@/data/settings/schema';
 import { problemsOf } from '@/lib/validation/check';
 
-import { type Fields, isObject } from '../json';
+import { type Fields, isObject, parseJson } from '../json';
 import { inSlices, type Work } from '../slices';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, InvalidBackup, type Section } from './format';
 import { normalizerOf, readInstant } from './normalize';
@@ -19,11 +19,9 @@ function parse(fileText: string): unknown {
   if (text === '') throw new InvalidBackup({ kind: 'empty' });
   // Bytes that are not UTF-8 decode to U+FFFD. Our own files escape that character.
   if (text.includes('\uFFFD') || text.includes('\0')) throw new InvalidBackup({ kind: 'encoding' });
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new InvalidBackup({ kind: text.includes(BACKUP_FORMAT) ? 'cutOff' : 'notJson' });
-  }
+  const file = parseJson(text);
+  if (file === undefined) throw new InvalidBackup({ kind: text.startsWith('{') ? 'cutOff' : 'notJson' });
+  return file;
 }
 
 function readEnvelope(file: unknown): { createdAt: string; data: Fields } {

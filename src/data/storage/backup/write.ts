@@ -1,8 +1,9 @@
 import { collectionNames } from '@/data/registry';
+import { localDay, localTime } from '@/lib/dates/wallClock';
 
 import { inSlices, type Work } from '../slices';
 import type { State } from '../store';
-import { BACKUP_FORMAT, BACKUP_VERSION, type Section } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION, type Section, SIZE_LIMIT } from './format';
 
 const RECORDS_PER_STEP = 200;
 const NEVER = new Date(0).toISOString();
@@ -38,3 +39,10 @@ function* serialize(state: State, now: Date): Work<string> {
 
 /** The text of a backup file. */
 export const writeBackup = (state: State, now: Date): Promise<string> => inSlices(serialize(state, now));
+
+export const fileNameAt = (madeAt: Date): string =>
+  `daily-organizer-${localDay(madeAt)}-${localTime(madeAt).replace(':', '')}.json`;
+
+/** Whether a restore would refuse the text. A character takes at most three bytes. */
+export const isTooLarge = (text: string): boolean =>
+  text.length * 3 > SIZE_LIMIT && new TextEncoder().encode(text).length > SIZE_LIMIT;
