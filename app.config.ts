@@ -5,6 +5,7 @@ import permissions from './plugins/android-permissions.json';
 const APP_ID = process.env.APP_ID || 'app.dailylifeorganizer';
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const PREMIUM_PRODUCT_ID = process.env.PREMIUM_PRODUCT_ID || 'premium_monthly';
+const PLAY_LICENSE_KEY = process.env.PLAY_LICENSE_KEY ?? '';
 
 // This file cannot import the app's tokens and messages. plugins/prebuild.test.ts holds them equal.
 const STONE = '#F4F1E8';
@@ -61,7 +62,8 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/icon-foreground.png',
       monochromeImage: './assets/images/icon-monochrome.png',
     },
-    // Each module's manifest declares the permissions that it needs.
+    // The other permissions come from the modules' own manifests.
+    permissions: ['com.android.vending.BILLING'],
     blockedPermissions: permissions.blocked,
     // File managers and mail apps often label a JSON file as plain bytes.
     intentFilters: ['application/json', 'application/octet-stream'].map((mimeType) => ({
@@ -112,7 +114,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { premiumProductId: PREMIUM_PRODUCT_ID },
+  extra: { premiumProductId: PREMIUM_PRODUCT_ID, playLicenseKey: PLAY_LICENSE_KEY },
   experiments: { reactCompiler: true },
 };
 

@@ -1,0 +1,202 @@
+import plist from '@expo/plist';
+import { AndroidConfig, XML } from 'expo/config-plugins';
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import { commonMessages } from '@/lib/i18n/common';
+import { palettes } from '@/theme/tokens';
+
+import permissions from './android-permissions.json';
+
+const ROOT = path.join(__dirname, '..');
+const ANDROID = 'android/app/src/main';
+const IOS = 'ios/DailyLifeOrganizer';
+const SETTINGS = {
+  APP_ID: 'com.example.days',
+  BUILD_NUMBER: '7',
+  PREMIUM_PRODUCT_ID: 'plus',
+  PLAY_LICENSE_KEY: 'key',
+};
+
+const copy = fs.mkdtempSync(path.join(os.tmpdir(), 'prebuild-'));
+const read = (file) => fs.readFileSync(path.resolve(copy, file), 'utf8');
+const readPlist = (file) => plist.parse(read(`${IOS}/${file}`));
+const readManifest = (folder) => XML.parseXMLAsync(read(`${folder}/AndroidManifest.xml`));
+const nameOf = (element) => element.$['android:name'];
+
+function run(script, ...args) {
+  const env = { ...process.env, ...SETTINGS, CI: '1', EXPO_OFFLINE: '1' };
+  return execFileSync(process.execPath, [require.resolve(script), ...args], {
+    cwd: copy,
+    env,
+    encoding: 'utf8',
+  });
+}
+
+const expo = (...args) => run('expo/bin/cli', ...args);
+const autolink = (command, platform) =>
+  JSON.parse(run('expo/bin/autolinking', command, '--platform', platform, '--json'));
+
+let androidProjects;
+
+beforeAll(() => {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins']) {
+    fs.cpSync(path.join(ROOT, name), path.join(copy, name), { recursive: true });
+  }
+  fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'), 'junction');
+  expo('prebuild', '--no-install');
+  androidProjects = autolink('resolve', 'android').modules.flatMap(({ projects = [] }) => projects);
+});
+
+afterAll(() => fs.rmSync(copy, { recursive: true }));
+
+describe('Android', () => {
+  it('asks for exactly the listed permissions, those of its libraries included', async () => {
+    const libraries = Object.values(autolink('react-native-config', 'android').dependencies)
+      .flatMap(({ platforms }) => platforms.android ?? [])
+      .concat(androidProjects)
+      .map(({ sourceDir }) => path.join(sourceDir, 'src/main'))
+      .filter((folder) => fs.existsSync(path.join(folder, 'AndroidManifest.xml')));
+    const manifests = await Promise.all([ANDROID, ...libraries].map(readManifest));
+    const declared = manifests.flatMap(({ manifest }) => manifest?.['uses-permission'] ?? []);
+    const removed = declared.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
+    const requested = new Set(declared.map(nameOf).filter((name) => !removed.includes(name)));
+
+    expect([...requested].sort()).toEqual(Object.keys(permissions.needed));
+    expect(removed.sort()).toEqual(permissions.blocked);
+  });
+
+  it('keeps records out of cloud backups and device transfers', async () => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest(ANDROID));
+    expect(application.$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+    const rules = read(`${ANDROID}/res/xml/data_extraction_rules.xml`);
+    const [, cloud, transfer] = rules.split(/<cloud-backup>|<device-transfer>/);
+    for (const domain of ['file', 'database', 'sharedpref', 'device_sharedpref']) {
+      expect(cloud).toContain(`<exclude domain="${domain}" path="."/>`);
+      expect(transfer).toContain(`<exclude domain="${domain}" path="."/>`);
+    }
+  });
+
+  it('shows only the ringing screen over the keyguard, and exports no part of the alarm module', async () => {
+    expect(read(`${ANDROID}/AndroidManifest.xml`)).not.toContain('showWhenLocked');
+    const { manifest } = await readManifest('modules/system-alarms/android/src/main');
+    const { activity, service, receiver, provider } = manifest.application[0];
+    expect(activity[0].$['android:showWhenLocked']).toBe('true');
+    for (const { $ } of [...activity, ...service, ...receiver, ...provider]) {
+      expect($['android:exported']).toBe('false');
+    }
+  });
+
+  it('starts React Native only once the phone has been unlocked', () => {
+    expect(read(`${ANDROID}/java/com/example/days/MainApplication.kt`)).toMatch(
+      /whenUnlocked\(this\) \{[\s\S]*loadReactNative\(this\)\s+\S+onApplicationCreate\(this\)\s+\}\s+\}/,
+    );
+  });
+
+  it('opens a backup file', () => {
+    for (const type of ['application/json', 'application/octet-stream']) {
+      expect(read(`${ANDROID}/AndroidManifest.xml`)).toContain(
+        `<data android:scheme="content" android:mimeType="${type}"/>`,
+      );
+    }
+  });
+
+  it('raises the storage limit and the oldest version', () => {
+    expect(read('android/gradle.properties').split('\n')).toEqual(
+      expect.arrayContaining(['AsyncStorage_db_size_in_MB=1024', 'android.minSdkVersion=26']),
+    );
+  });
+
+  it('links the local modules', () => {
+    expect(androidProjects.flatMap(({ modules }) => modules).map(({ classifier }) => classifier)).toEqual(
+      expect.arrayContaining([
+        'expo.modules.storebilling.StoreBillingModule',
+        'expo.modules.systemalarms.SystemAlarmsModule',
+      ]),
+    );
+  });
+});
+
+describe('iOS', () => {
+  it('may send time-sensitive notifications, and cannot receive pushes', () => {
+    expect(readPlist('DailyLifeOrganizer.entitlements')).toEqual({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
+  });
+
+  it('explains alarms and Face ID in both languages, and asks for nothing else', () => {
+    const explained = ['NSAlarmKitUsageDescription', 'NSFaceIDUsageDescription'];
+    const keys = Object.keys(readPlist('Info.plist')).filter((key) => key.endsWith('UsageDescription'));
+    // The development client's own build step removes its key from a release.
+    expect(keys.sort()).toEqual([...explained, 'NSLocalNetworkUsageDescription']);
+    for (const key of explained) expect(read(`${IOS}/Supporting/tr.lproj/InfoPlist.strings`)).toContain(key);
+  });
+
+  it('runs the background task and opens a copy of a backup file', () => {
+    expect(readPlist('Info.plist')).toMatchObject({
+      UIBackgroundModes: ['fetch', 'processing'],
+      BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
+      CFBundleDocumentTypes: [{ LSItemContentTypes: ['public.json'] }],
+      LSSupportsOpeningDocumentsInPlace: false,
+    });
+  });
+
+  it('keeps its folders out of iCloud backups', () => {
+    expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
+      /documentsDirectory, URL.applicationSupportDirectory[\s\S]*\.isExcludedFromBackupKey/,
+    );
+  });
+
+  it('leaves the window to a scene', () => {
+    expect(read(`${IOS}/Info.plist`)).toContain('EXExpoAppSceneDelegate');
+    expect(read(`${IOS}/AppDelegate.swift`)).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider {');
+    expect(read(`${IOS}/AppDelegate.swift`)).not.toContain('startReactNative');
+  });
+
+  it('links the local modules, and compiles the alarm intents into the app', () => {
+    expect(autolink('resolve', 'apple').modules.flatMap(({ swiftModuleNames }) => swiftModuleNames)).toEqual(
+      expect.arrayContaining(['StoreBilling', 'SystemAlarms', 'SystemSheets']),
+    );
+    expect(read(`${IOS}.xcodeproj/project.pbxproj`)).toContain('AlarmIntents.swift in Sources');
+  });
+});
+
+describe('both phones', () => {
+  it('bundle every sound', () => {
+    for (const sound of fs.readdirSync(path.join(ROOT, 'assets/sounds'))) {
+      expect(fs.readdirSync(path.join(copy, ANDROID, 'res/raw'))).toContain(sound);
+      expect(read(`${IOS}.xcodeproj/project.pbxproj`)).toContain(`${sound} in Resources`);
+    }
+  });
+
+  it('take their identity and the product from the environment', () => {
+    expect(JSON.parse(expo('config', '--json'))).toMatchObject({
+      ios: { bundleIdentifier: 'com.example.days', buildNumber: '7' },
+      android: { package: 'com.example.days', versionCode: 7 },
+      extra: { premiumProductId: 'plus', playLicenseKey: 'key' },
+    });
+  });
+
+  it('bear the names that the app uses', () => {
+    expect(readPlist('Info.plist').CFBundleDisplayName).toBe(commonMessages.en.appName);
+    expect(read(`${IOS}/Supporting/tr.lproj/InfoPlist.strings`)).toContain(commonMessages.tr.appName);
+    expect(read(`${ANDROID}/res/values/strings.xml`)).toContain(commonMessages.en.appName);
+    expect(read(`${ANDROID}/res/values-b+tr/strings.xml`)).toContain(commonMessages.tr.appName);
+  });
+});
+
+it.each([
+  ['values', palettes.light],
+  ['values-night', palettes.dark],
+])('gives the splash and the ringing screen the colours of the theme in %s', (folder, colors) => {
+  expect(read(`${ANDROID}/res/${folder}/colors.xml`)).toContain(
+    `"splashscreen_background">${colors.background}<`,
+  );
+  const ringing = read(`modules/system-alarms/android/src/main/res/${folder}/colors.xml`).match(/#\w+/g);
+  expect(ringing).toEqual([colors.background, colors.card, colors.text, colors.blue, colors.onAccent]);
+});
