@@ -1,14 +1,27 @@
 import { defineCollection, defineModule } from '@/data/module';
+import { localDay } from '@/lib/dates/wallClock';
 
+import { daysLeftInTrash, noteEntries } from './list';
+import { noteMessages } from './messages';
 import { noteSchema } from './schema';
+
+const title = { en: 'Notes', tr: 'Notlar' };
 
 export const notesModule = defineModule({
   name: 'notes',
-  title: { en: 'Notes', tr: 'Notlar' },
+  title,
   glyph: 'note',
   href: '/notes',
-  collections: {
-    notes: defineCollection({ label: { en: 'Notes', tr: 'Notlar' }, schema: () => noteSchema }),
+  collections: { notes: defineCollection({ label: title, schema: () => noteSchema }) },
+  creatable: [{ label: { en: 'Note', tr: 'Not' }, glyph: 'note', href: '/notes/note' }],
+  tile({ notes }, { locale }) {
+    const count = notes.filter((note) => !note.trashedAt).length;
+    return { figure: String(count), caption: noteMessages[locale.language].tileCaption(count) };
   },
-  creatable: [],
+  searchEntries: ({ notes }) => noteEntries(notes),
+  tidy({ notes }, now) {
+    const today = localDay(now);
+    const kept = notes.filter((note) => daysLeftInTrash(note, today) >= 0);
+    return kept.length < notes.length ? { notes: kept } : {};
+  },
 });
