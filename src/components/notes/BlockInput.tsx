@@ -1,0 +1,83 @@
+import { type ComponentProps, memo, type ReactNode } from 'react';
+import { type TextStyle, View } from 'react-native';
+
+import { Input } from '@/components/form/TextField';
+import { useTexts } from '@/components/hooks/context';
+import { CheckMark } from '@/components/ui/CheckMark';
+import { isTicked } from '@/data/modules/notes/checklist';
+import { themedStyles } from '@/theme/theme';
+import { size, typography } from '@/theme/tokens';
+
+import { notesMessages } from './messages';
+import type { BodyEditor } from './useBodyEditor';
+
+/** An input that is as tall as its text, with no frame: the page is the field. */
+export function PageInput({ style, ...rest }: ComponentProps<typeof Input>): ReactNode {
+  return <Input multiline scrollEnabled={false} style={[useStyles().page, style]} {...rest} />;
+}
+
+interface Props {
+  editor: BodyEditor;
+  index: number;
+  marker: string;
+  text: string;
+  /** The whole body is this plain text. It then fills the card and scrolls by itself. */
+  fillsPage: boolean;
+  autoFocus: boolean;
+}
+
+/** Plain text and items share one input, so the keyboard stays up when one turns into the other. */
+export const BlockInput = memo(function BlockInput(props: Props): ReactNode {
+  const { editor, index, marker, text, fillsPage, autoFocus } = props;
+  const styles = useStyles();
+  const t = useTexts(notesMessages);
+  const isItem = marker !== '';
+  const ticked = isTicked(marker);
+  return (
+    <View style={[styles.block, fillsPage && styles.fill]}>
+      {isItem && (
+        <View style={styles.tick}>
+          <CheckMark
+            label={text.trim() || t.item}
+            checked={ticked}
+            onPress={() => editor.tick(index)}
+            testID="note-tick"
+          />
+        </View>
+      )}
+      <PageInput
+        ref={(input) => editor.attach(index, input)}
+        aria-label={isItem ? t.item : t.bodyField}
+        placeholder={fillsPage ? t.bodyHint : undefined}
+        value={text}
+        autoFocus={autoFocus}
+        scrollEnabled={fillsPage}
+        submitBehavior={isItem ? 'submit' : 'newline'}
+        onChangeText={(typed) => editor.type(index, typed)}
+        onSubmitEditing={isItem ? () => editor.breakLine(index) : undefined}
+        onKeyPress={(event) => editor.pressKey(index, event.nativeEvent.key) && event.preventDefault()}
+        onSelectionChange={(event) => editor.noteSelection(index, event.nativeEvent.selection)}
+        onFocus={() => editor.noteFocus(index)}
+        style={[styles.text, ticked && styles.ticked]}
+        testID={isItem ? 'note-item' : 'note-body'}
+      />
+    </View>
+  );
+});
+
+const TICK_MARGIN = (size.target - size.check) / 2;
+// A browser needs telling to grow a text area. Phones do so unasked.
+const GROWS = { fieldSizing: 'content' } as TextStyle;
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { ...GROWS, verticalAlign: 'top', outlineWidth: 0, outlineStyle: 'solid' },
+  block: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  tick: { marginRight: -TICK_MARGIN / 2 },
+  text: {
+    flex: 1,
+    lineHeight: typography.input.lineHeight,
+    paddingVertical: (size.target - typography.input.lineHeight) / 2,
+  },
+  ticked: { color: colors.textThird, textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,132 @@
+import { router } from 'expo-router';
+import { type ReactNode, useDeferredValue, useRef } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { FieldError } from '@/components/form/Field';
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { Slab } from '@/components/ui/Card';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { glyphs } from '@/components/ui/glyphs';
+import { blocksOf } from '@/data/modules/notes/checklist';
+import { isTitleTooLong, type NoteText } from '@/data/modules/notes/text';
+import { writeNote } from '@/data/modules/notes/writing';
+import { reminderEditor } from '@/data/modules/reminders/plans';
+import { useStore } from '@/data/storage/store';
+import { formatWhen } from '@/lib/dates/format';
+import { plannedDay, plannedTime } from '@/lib/dates/wallClock';
+import { describeRepeat } from '@/lib/recurrence/describe';
+import { TITLE_LIMIT } from '@/lib/validation/fields';
+import { themedStyles } from '@/theme/theme';
+import { size, space, typography } from '@/theme/tokens';
+
+import { BlockInput, PageInput } from './BlockInput';
+import { notesMessages } from './messages';
+import type { BodyEditor } from './useBodyEditor';
+import { useCaretInView } from './useCaretInView';
+
+/** A long checklist opens with this many inputs, and draws the others afterwards. */
+const FIRST_BLOCKS = 20;
+
+function LinkedReminders({ id }: { id: string }): ReactNode {
+  const { today, locale } = useModuleContext();
+  const linked = useStore((state) => state.reminders).filter(({ sourceId }) => sourceId === id);
+  if (linked.length === 0) return null;
+  return (
+    <ChipRow>
+      {linked.map(({ id: reminderId, kind, startAt, repeat }) => (
+        <Chip
+          key={reminderId}
+          icon={glyphs[kind]}
+          label={
+            repeat
+              ? describeRepeat(repeat, plannedDay(startAt), locale)
+              : formatWhen(plannedDay(startAt), plannedTime(startAt), today, locale)
+          }
+          onPress={() => router.push(reminderEditor(reminderId))}
+          testID="note-reminder"
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+interface Props extends NoteText {
+  id: string;
+  editor: BodyEditor;
+  isNew: boolean;
+}
+
+/** The card that is written on. */
+export function NotePage({ id, editor, title, body, isNew }: Props): ReactNode {
+  const styles = useStyles();
+  const t = useTexts(notesMessages);
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const keepCaretInView = useCaretInView(editor, scroller, content);
+  const blocks = blocksOf(body).slice(0, useDeferredValue(Infinity, FIRST_BLOCKS));
+  const isPlain = blocks.every((block) => !block.marker);
+
+  const changeTitle = (typed: string): void => {
+    const isEnter = typed.replace('\n', '') === title;
+    if (isEnter) editor.moveTo(0);
+    else writeNote(id, { title: typed.replace(/\s*\n\s*/g, ' ') });
+  };
+
+  return (
+    <Slab style={styles.fill}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={isPlain ? styles.fill : styles.grow}
+        {...keepCaretInView}
+      >
+        <View ref={content} collapsable={false} style={[styles.content, isPlain ? styles.fill : styles.grow]}>
+          <PageInput
+            aria-label={t.titleField}
+            placeholder={t.titleField}
+            value={title}
+            scrollEnabled
+            enterKeyHint="next"
+            submitBehavior="submit"
+            maxFontSizeMultiplier={1.5}
+            onChangeText={changeTitle}
+            onSubmitEditing={() => editor.moveTo(0)}
+            onFocus={() => editor.noteFocus(undefined)}
+            style={styles.title}
+            testID="note-title"
+          />
+          <FieldError error={isTitleTooLong(title) ? t.longTitle(TITLE_LIMIT) : undefined} announced />
+          <LinkedReminders id={id} />
+          {blocks.map(({ marker, text }, index) => (
+            <BlockInput
+              key={index}
+              editor={editor}
+              index={index}
+              marker={marker}
+              text={text}
+              fillsPage={isPlain}
+              autoFocus={isNew && index === 0}
+            />
+          ))}
+          {!isPlain && (
+            <Pressable
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              onPress={() => editor.moveToEnd()}
+              style={styles.rest}
+            />
+          )}
+        </View>
+      </ScrollView>
+    </Slab>
+  );
+}
+
+const useStyles = themedStyles(({ gutter }) => ({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { paddingHorizontal: gutter, paddingTop: space.md },
+  title: { ...typography.heading, flexShrink: 0, maxHeight: 3 * size.target, paddingVertical: space.sm },
+  rest: { flexGrow: 1, minHeight: size.target },
+}));

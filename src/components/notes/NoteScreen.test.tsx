@@ -1,0 +1,28 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { useStore } from '@/data/storage/store';
+import { renderApp } from '@test/renderApp';
+
+const bodies = () => useStore.getState().notes.map(({ body }) => body);
+const lastItem = () => screen.getAllByTestId('note-item').at(-1)!;
+
+test('on a phone, Return and Backspace shape a checklist, which is shared and listed', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  renderApp('/notes');
+  fireEvent.press(await screen.findByTestId('empty-add'));
+  fireEvent.changeText(await screen.findByTestId('note-body'), '- [ ] milk');
+  fireEvent(lastItem(), 'submitEditing');
+  expect(bodies()).toEqual(['- [ ] milk\n- [ ] ']);
+
+  act(() => jest.advanceTimersByTime(200));
+  fireEvent(lastItem(), 'keyPress', { nativeEvent: { key: 'Backspace' }, preventDefault: jest.fn() });
+  fireEvent.press(screen.getByRole('checkbox', { name: 'milk' }));
+  expect(bodies()).toEqual(['- [x] milk\n']);
+
+  fireEvent.press(screen.getByTestId('note-share'));
+  expect(share).toHaveBeenCalledWith({ title: 'milk', message: '- [x] milk' }, { subject: 'milk' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(await screen.findByTestId('note-row')).toHaveTextContent(/^milk.*1\/1$/);
+});

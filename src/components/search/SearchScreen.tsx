@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { CardList, section } from '@/components/ui/CardList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { glyphs } from '@/components/ui/glyphs';
+import { Header } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { useLayout } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/Screen';
+import { Touchable } from '@/components/ui/Touchable';
+import type { SearchEntry } from '@/data/module';
+import { searchEverything, warmEverything } from '@/data/search/everything';
+import { snippetOf } from '@/data/search/find';
+import { commonMessages } from '@/lib/i18n/common';
+import { caption } from '@/lib/i18n/messages';
+import { type Words, wordsOf } from '@/lib/text/match';
+import { space } from '@/theme/tokens';
+
+import { Highlighted } from './Highlighted';
+import { searchMessages } from './messages';
+import { NothingFound, SearchField } from './SearchField';
+import { useRecordsInView } from './useRecordsInView';
+
+function Result({ entry, words }: { entry: SearchEntry; words: Words }): ReactNode {
+  const layout = useLayout();
+  const snippet = snippetOf(entry, words);
+  return (
+    <Touchable
+      feedback="dim"
+      onPress={() => router.push(entry.href)}
+      style={styles.result}
+      testID="search-result"
+    >
+      <Icon icon={glyphs[entry.glyph]} />
+      <View style={layout.fill}>
+        <AppText>
+          <Highlighted text={entry.title} words={words} />
+        </AppText>
+        {snippet ? (
+          <AppText variant="caption" tone="textSecond" numberOfLines={2}>
+            <Highlighted text={snippet} words={words} />
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+export function SearchScreen(): ReactNode {
+  const layout = useLayout();
+  const t = useTexts(searchMessages);
+  const common = useTexts(commonMessages);
+  const context = useModuleContext();
+  const records = useRecordsInView();
+  const [query, setQuery] = useState('');
+  const [expanded, setExpanded] = useState<string[]>([]);
+  useEffect(() => warmEverything(records, context), [records, context]);
+
+  const search = (text: string): void => {
+    setQuery(text);
+    setExpanded([]);
+  };
+  const words = wordsOf(query);
+  const rows = searchEverything(records, context, words, expanded).flatMap(({ module, entries, hasMore }) => {
+    const title = module.title[context.locale.language];
+    const action = hasMore && (
+      <Button
+        kind="link"
+        label={t.showAll}
+        aria-label={caption(title, t.showAll)}
+        onPress={() => setExpanded([...expanded, module.name])}
+        testID={`search-all-${module.name}`}
+      />
+    );
+    return section(title, entries, { action });
+  });
+
+  return (
+    <Screen>
+      <View style={[layout.column, styles.top]}>
+        <Header title={common.search} />
+        <SearchField
+          label={t.placeholder}
+          value={query}
+          onChangeText={search}
+          autoFocus
+          testID="search-input"
+        />
+      </View>
+      <CardList
+        rows={rows}
+        keyOf={(entry) => `${entry.glyph}:${entry.id}`}
+        renderRow={(entry) => <Result entry={entry} words={words} />}
+        empty={
+          words.length > 0 ? (
+            <NothingFound />
+          ) : (
+            <EmptyState icon={Search} title={t.startTitle} hint={t.startHint} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.sm, paddingTop: space.md },
+  result: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+});
