@@ -1,0 +1,61 @@
+import { note } from '../test/notes';
+import { reminder } from '../test/records';
+import { backupOf, expect, restore, test } from './support/app';
+
+const records = backupOf({
+  reminders: [reminder({ title: 'IZMIR bileti', startAt: '2027-02-01' })],
+  notes: [
+    note('İzmir bavulu', { body: `${'Uzun bir giriş. '.repeat(40)}\n- [x] Güneş gözlüğü 🕶️` }),
+    note('Işık faturası', { body: 'C++ (ödendi)' }),
+    note('İzmir eski', { trashedAt: '2027-01-05T09:00:00.000Z' }),
+  ],
+  cycleEntries: [{ id: 'cycle', startDate: '2027-01-01', note: 'İzmir' }],
+});
+
+test.describe('in Turkish', () => {
+  test.use({ locale: 'tr-TR' });
+
+  test('one search finds every form of i, grouped by module, and opens the hit', async ({ page }) => {
+    await restore(page, records);
+    await page.goto('/');
+    await page.getByRole('button', { name: 'Ara', exact: true }).click();
+    await expect(page.getByTestId('search-input')).toBeFocused();
+    await page.keyboard.type('izmir');
+    await expect(page.getByTestId('search-result')).toContainText(['IZMIR bileti', 'İzmir bavulu']);
+    await expect(page.getByTestId('search-result').locator('span')).toHaveText(['IZMIR', 'İzmir']);
+    await expect(page.getByRole('heading', { name: 'NOTLAR' })).toBeVisible();
+
+    await page.getByTestId('search-input').fill('gozlugu bavul');
+    await expect(page.getByTestId('search-result')).toHaveText([/^İzmir bavulu….*giriş\. · Güneş gözlüğü/]);
+    await page.getByTestId('search-result').click();
+    await expect(page.getByTestId('note-title')).toHaveValue('İzmir bavulu');
+  });
+
+  test('the notes list searches in place, and reads no patterns', async ({ page }) => {
+    await restore(page, records);
+    await page.goto('/notes');
+    const hits = { ISIK: 'Işık faturası', 'c++ (': 'Işık faturası', '🕶': 'İzmir bavulu' };
+    for (const [query, title] of Object.entries(hits)) {
+      await page.getByTestId('notes-search').fill(query);
+      await expect(page.getByTestId('note-row')).toHaveText([new RegExp(`^${title}`)]);
+    }
+    await page.getByTestId('notes-search').fill('.*');
+    await expect(page.getByText('Sonuç bulunamadı')).toBeVisible();
+    await page.getByTestId('search-clear').click();
+    await expect(page.getByTestId('note-row')).toHaveCount(2);
+  });
+});
+
+test('a long group is shown in full on request, and results follow an edit', async ({ page }) => {
+  await restore(page, backupOf({ notes: [1, 2, 3, 4, 5, 6, 7].map((number) => note(`Rent ${number}`)) }));
+  await page.goto('/search');
+  await page.getByTestId('search-input').fill('rent');
+  await expect(page.getByTestId('search-result')).toHaveCount(5);
+  await page.getByTestId('search-all-notes').click();
+  await expect(page.getByTestId('search-result')).toHaveCount(7);
+
+  await page.getByTestId('search-result').first().click();
+  await page.getByTestId('note-title').fill('Deposit');
+  await page.goBack();
+  await expect(page.getByTestId('search-result')).toHaveCount(6);
+});
