@@ -2,7 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { useStore } from '@/data/storage/store';
+import { placeCaret } from '@/lib/platform/caret';
 import { renderApp } from '@test/renderApp';
+
+// React Native's own mock of TextInput has no setSelection.
+jest.mock('@/lib/platform/caret');
 
 const bodies = () => useStore.getState().notes.map(({ body }) => body);
 const lastItem = () => screen.getAllByTestId('note-item').at(-1)!;
@@ -14,6 +18,7 @@ test('on a phone, Return and Backspace shape a checklist, which is shared and li
   fireEvent.changeText(await screen.findByTestId('note-body'), '- [ ] milk');
   fireEvent(lastItem(), 'submitEditing');
   expect(bodies()).toEqual(['- [ ] milk\n- [ ] ']);
+  expect(placeCaret).toHaveBeenLastCalledWith(expect.anything(), 0);
 
   act(() => jest.advanceTimersByTime(200));
   fireEvent(lastItem(), 'keyPress', { nativeEvent: { key: 'Backspace' }, preventDefault: jest.fn() });
