@@ -1,0 +1,97 @@
+import Coins from 'lucide-react-native/icons/coins';
+import { type ReactNode, useState } from 'react';
+
+import { ExpandingRow } from '@/components/form/ExpandingRow';
+import { TextField } from '@/components/form/TextField';
+import type { Form } from '@/components/form/useForm';
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { type Currency, decimalsOf, type Minor } from '@/lib/money/currencies';
+import { formatAmount } from '@/lib/money/format';
+import { parseAmount, splitCurrency } from '@/lib/money/parse';
+
+import { CurrencyPicker } from './CurrencyPicker';
+import { moneyMessages } from './messages';
+
+interface Amount<Values> {
+  name: Extract<keyof Values, `${string}Minor`>;
+  label: string;
+  /** What an empty field stands for. */
+  whenEmpty?: Minor;
+}
+
+interface Props<Values> {
+  form: Form<Values>;
+  amounts: readonly Amount<Values>[];
+}
+
+/**
+ * A record's amounts and the currency that they share. Text that cannot be read goes into the form
+ * as it is: the schema then refuses it, and the draft keeps it.
+ */
+export function MoneyFields<Values extends { currency?: Currency }>({
+  form,
+  amounts,
+}: Props<Values>): ReactNode {
+  const t = useTexts(moneyMessages);
+  const context = useModuleContext();
+  const { language } = context.locale;
+  const currency = form.values.currency ?? context.currency;
+  const [typed, setTyped] = useState<Record<string, string>>({});
+
+  const textOf = ({ name, whenEmpty }: Amount<Values>): string => {
+    const value = form.values[name] as Minor | string | undefined;
+    if (value === undefined || value === whenEmpty) return typed[name] ?? '';
+    return typed[name] ?? (typeof value === 'string' ? value : formatAmount(value, currency, language));
+  };
+
+  const figureIn = (text: string): string => splitCurrency(text, currency).figure;
+
+  // Every amount is read again, since the same figure is another number of minor units in another currency.
+  const change = (next: Currency, textFor: (amount: Amount<Values>) => string): void => {
+    const valueOf = (amount: Amount<Values>): Minor | string | undefined => {
+      const text = textFor(amount);
+      if (text.trim() === '') return amount.whenEmpty;
+      const read = parseAmount(figureIn(text), next, language);
+      return typeof read === 'number' ? read : text;
+    };
+    const each = (read: (amount: Amount<Values>) => unknown): object =>
+      Object.fromEntries(amounts.map((amount) => [amount.name, read(amount)]));
+    setTyped({ ...each(textFor) });
+    form.set({ ...each(valueOf), currency: next } as Partial<Values>);
+  };
+
+  const errorOf = (amount: Amount<Values>): string | undefined => {
+    const error = form.errors[amount.name];
+    const text = textOf(amount);
+    if (!error || text.trim() === '') return error;
+    const read = parseAmount(figureIn(text), currency, language);
+    return typeof read === 'number' ? error : t.faults[read](currency, decimalsOf(currency));
+  };
+
+  return (
+    <>
+      {amounts.map((amount) => (
+        <TextField
+          key={amount.name}
+          label={amount.label}
+          inputMode="decimal"
+          placeholder={formatAmount(0, currency, language)}
+          value={textOf(amount)}
+          error={errorOf(amount)}
+          onChange={(text) =>
+            change(splitCurrency(text, currency).currency, (other) =>
+              other === amount ? text : figureIn(textOf(other)),
+            )
+          }
+          testID={`field-${amount.name}`}
+        />
+      ))}
+      <ExpandingRow icon={Coins} label={t.currency} summary={currency} testID="field-currency">
+        <CurrencyPicker
+          value={currency}
+          onChange={(next) => change(next, (amount) => figureIn(textOf(amount)))}
+        />
+      </ExpandingRow>
+    </>
+  );
+}
