@@ -1,6 +1,17 @@
 import { defineCollection, defineModule } from '@/data/module';
+import { addDays } from '@/lib/dates/days';
+import type { Localized } from '@/lib/i18n/messages';
 
+import { billStates, billType, DUE_SOON_DAYS } from './billPlans';
+import { settleBill } from './bills';
+import { debtPlans, debtType, settleDebt } from './debts';
 import { billSchema, debtSchema, transactionSchema } from './schema';
+import { financeEntries } from './search';
+
+const dueSoon: Localized<(count: number) => string> = {
+  en: (count) => `${count === 1 ? 'bill' : 'bills'} to pay within 7 days`,
+  tr: () => 'fatura 7 gün içinde ödenecek',
+};
 
 export const financeModule = defineModule({
   name: 'finance',
@@ -15,5 +26,31 @@ export const financeModule = defineModule({
     }),
     debts: defineCollection({ label: { en: 'Debts', tr: 'Borçlar' }, schema: () => debtSchema }),
   },
-  creatable: [],
+  creatable: [
+    { label: billType.label, glyph: 'bill', href: '/finance/bill-edit' },
+    {
+      label: { en: 'Income or expense', tr: 'Gelir veya gider' },
+      glyph: 'transaction',
+      href: '/finance/transaction-edit',
+    },
+    { label: debtType.label, glyph: 'debt', href: '/finance/debt-edit' },
+  ],
+  tile({ bills, completions }, { today, locale: { language } }) {
+    const until = addDays(today, DUE_SOON_DAYS);
+    const due = billStates(bills, completions, language).filter(({ next }) => next && next.day <= until);
+    return { figure: String(due.length), caption: dueSoon[language](due.length) };
+  },
+  plans: (ledger, context) =>
+    billStates(ledger.bills, ledger.completions, context.locale.language)
+      .flatMap(({ plan, earlier }) => (earlier ? [plan, earlier] : plan))
+      .concat(debtPlans(ledger, context)),
+  settle(ledger, { plan, day }, outcome) {
+    if (plan.type === debtType) {
+      const debt = ledger.debts.find(({ id }) => id === plan.sourceId);
+      return debt ? settleDebt(ledger, debt, day, outcome) : {};
+    }
+    const bill = ledger.bills.find(({ id }) => id === plan.sourceId);
+    return bill ? settleBill(ledger, bill, day, outcome) : {};
+  },
+  searchEntries: (ledger, { locale }) => financeEntries(ledger, locale.language),
 });

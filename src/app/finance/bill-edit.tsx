@@ -1,0 +1,1 @@
+export { BillEditor as default } from '@/components/finance/BillEditor';

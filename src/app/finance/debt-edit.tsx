@@ -1,0 +1,1 @@
+export { DebtEditor as default } from '@/components/finance/DebtEditor';

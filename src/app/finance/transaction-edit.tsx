@@ -1,0 +1,1 @@
+export { TransactionEditor as default } from '@/components/finance/TransactionEditor';

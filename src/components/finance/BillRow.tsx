@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/dialogs';
+import { Row } from '@/components/ui/Row';
+import { reopenOccurrence } from '@/data/agenda/actions';
+import { agendaMessages } from '@/data/agenda/messages';
+import type { Occurrence } from '@/data/agenda/plan';
+import { billEditor } from '@/data/modules/finance/billPlans';
+import type { BillLine } from '@/data/modules/finance/lists';
+import { reportFailure } from '@/data/services/notices';
+import { formatRelativeDay } from '@/lib/dates/format';
+import { localDay } from '@/lib/dates/wallClock';
+import { caption } from '@/lib/i18n/messages';
+import { describeRepeat } from '@/lib/recurrence/describe';
+import { space } from '@/theme/tokens';
+
+import { financeMessages } from './messages';
+
+interface Props {
+  line: BillLine;
+  onPay(occurrence: Occurrence): void;
+}
+
+function BillAction({ line: { occurrence, isHeld }, onPay }: Props): ReactNode {
+  const t = useTexts(financeMessages);
+  const { plan, outcome } = occurrence;
+  const reopen = async (): Promise<void> => {
+    const question = { title: t.markUnpaidTitle(plan.title), message: t.markUnpaidMessage };
+    if (outcome?.skipped || (await confirm({ ...question, confirmLabel: t.markUnpaid })))
+      reopenOccurrence(occurrence);
+  };
+  if (isHeld) return <Button kind="link" icon={Check} label={t.paid} disabled />;
+  const label = outcome ? t.markUnpaid : t.markPaid;
+  return (
+    <Button
+      kind={outcome ? 'warning' : 'link'}
+      label={label}
+      aria-label={`${label}: ${plan.title}`}
+      onPress={() => (outcome ? reopen().catch(reportFailure) : onPay(occurrence))}
+      testID={outcome ? 'mark-unpaid' : 'mark-paid'}
+    />
+  );
+}
+
+export function BillRow({ line, onPay }: Props): ReactNode {
+  const t = useTexts(financeMessages);
+  const agenda = useTexts(agendaMessages);
+  const { today, locale } = useModuleContext();
+  const { plan, day, outcome } = line.occurrence;
+  const isOverdue = !outcome && day < today;
+  const due = formatRelativeDay(day, today, locale);
+  const ending =
+    outcome &&
+    (outcome.skipped
+      ? agenda.skipped
+      : t.paidOn(formatRelativeDay(localDay(new Date(outcome.doneAt)), today, locale)));
+  return (
+    <Row
+      title={plan.title}
+      caption={caption(
+        isOverdue && agenda.overdue,
+        due,
+        ending ?? (plan.repeat && describeRepeat(plan.repeat, plan.start, locale)),
+      )}
+      captionTone={isOverdue ? 'olive' : undefined}
+      faded={outcome !== undefined}
+      onPress={() => router.push(billEditor(plan.sourceId))}
+      trailing={
+        <View style={styles.end}>
+          <AppText variant="strong" tone={outcome ? 'textThird' : 'text'} style={styles.amount}>
+            {plan.detail}
+          </AppText>
+          <BillAction line={line} onPay={onPay} />
+        </View>
+      }
+      testID="bill-row"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { maxWidth: '50%', alignItems: 'flex-end', marginLeft: space.md, paddingTop: space.md },
+  // The action's target is taller than its text, so the amount may sit in its upper margin.
+  amount: { maxWidth: '100%', marginBottom: -space.sm, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

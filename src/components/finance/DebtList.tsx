@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { section } from '@/components/ui/CardList';
+import { Row } from '@/components/ui/Row';
+import { agendaMessages } from '@/data/agenda/messages';
+import { debtEditor, DIRECTIONS, isSettled, remainingOf } from '@/data/modules/finance/debts';
+import { debtGroups } from '@/data/modules/finance/lists';
+import type { Debt } from '@/data/modules/finance/schema';
+import { useStore } from '@/data/storage/store';
+import { formatRelativeDay } from '@/lib/dates/format';
+import { caption } from '@/lib/i18n/messages';
+import { formatMoney } from '@/lib/money/format';
+
+import { FinanceList, type TabProps } from './FinanceList';
+import { financeMessages } from './messages';
+
+function DebtRow({ debt }: { debt: Debt }): ReactNode {
+  const t = useTexts(financeMessages);
+  const agenda = useTexts(agendaMessages);
+  const direction = useTexts(DIRECTIONS[debt.direction]);
+  const { today, locale, currency } = useModuleContext();
+  const money = (minor: number): string => formatMoney(minor, debt.currency ?? currency, locale.language);
+  const settled = isSettled(debt);
+  const dueDate = settled ? undefined : debt.dueDate;
+  const isOverdue = dueDate !== undefined && dueDate < today;
+  return (
+    <Row
+      title={debt.counterparty}
+      caption={caption(
+        settled && t.settled,
+        direction,
+        money(debt.amountMinor),
+        isOverdue && agenda.overdue,
+        dueDate && formatRelativeDay(dueDate, today, locale),
+      )}
+      captionTone={isOverdue ? 'olive' : undefined}
+      value={t.remaining(money(remainingOf(debt)))}
+      valueTone={settled ? 'textThird' : undefined}
+      faded={settled}
+      onPress={() => router.push(debtEditor(debt.id))}
+      testID="debt-row"
+    />
+  );
+}
+
+export function DebtList(tabs: TabProps): ReactNode {
+  const t = useTexts(financeMessages);
+  const { open, settled } = useStore(({ debts }) => debtGroups(debts));
+  return (
+    <FinanceList
+      {...tabs}
+      rows={section(t.open, open).concat(section(t.settled, settled))}
+      renderRow={(debt: Debt) => <DebtRow debt={debt} />}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { type Href, router } from 'expo-router';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import type { ReactNode } from 'react';
+
+import { useTexts } from '@/components/hooks/context';
+import { Button } from '@/components/ui/Button';
+import type { Fixture } from '@/components/ui/CardList';
+import { Choices } from '@/components/ui/Chip';
+import { glyphs } from '@/components/ui/glyphs';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { financeModule } from '@/data/modules/finance';
+import type { Glyph } from '@/lib/glyphs';
+
+import { financeMessages } from './messages';
+
+export const TABS = ['bills', 'transactions', 'debts'] as const;
+
+type Tab = (typeof TABS)[number];
+
+const KINDS: Record<Tab, { glyph: Glyph; editor: Href }> = {
+  bills: { glyph: 'bill', editor: '/finance/bill-edit' },
+  transactions: { glyph: 'transaction', editor: '/finance/transaction-edit' },
+  debts: { glyph: 'debt', editor: '/finance/debt-edit' },
+};
+
+export interface TabProps {
+  tab: Tab;
+  onTab(tab: Tab): void;
+}
+
+interface Props<Item> extends TabProps {
+  rows: readonly (Item | Fixture)[];
+  renderRow(item: Item): ReactNode;
+}
+
+/** What the three tabs share. */
+export function FinanceList<Item extends { id: string }>({ tab, onTab, ...list }: Props<Item>): ReactNode {
+  const t = useTexts(financeMessages);
+  const title = useTexts(financeModule.title);
+  const { glyph, editor } = KINDS[tab];
+  return (
+    <ListScreen
+      {...list}
+      title={title}
+      actions={
+        <Button
+          kind="link"
+          icon={ChartPie}
+          label={t.statistics}
+          onPress={() => router.push('/finance/statistics')}
+          testID="statistics"
+        />
+      }
+      onAdd={() => router.push(editor)}
+      empty={{ icon: glyphs[glyph], ...t.empty[tab] }}
+    >
+      <Choices
+        label={title}
+        options={TABS.map((value) => ({ value, label: t.tabs[value] }))}
+        value={tab}
+        onChange={onTab}
+        testID="finance"
+      />
+    </ListScreen>
+  );
+}

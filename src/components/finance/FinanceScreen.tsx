@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { useRouteTab } from '@/components/hooks/useRouteTab';
+
+import { BillList } from './BillList';
+import { DebtList } from './DebtList';
+import { TABS } from './FinanceList';
+import { TransactionList } from './TransactionList';
+
+const LISTS = { bills: BillList, transactions: TransactionList, debts: DebtList };
+
+export function FinanceScreen(): ReactNode {
+  const [tab, setTab] = useRouteTab(TABS);
+  const List = LISTS[tab];
+  return <List tab={tab} onTab={setTab} />;
+}

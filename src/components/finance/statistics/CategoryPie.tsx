@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PieChart } from 'react-native-gifted-charts/dist/PieChart';
+
+import { useLocale, useTexts } from '@/components/hooks/context';
+import { AppText } from '@/components/ui/AppText';
+import { categoryName } from '@/data/modules/finance/categories';
+import type { CurrencyStatistics } from '@/data/modules/finance/statistics';
+import { caption } from '@/lib/i18n/messages';
+import { formatMoney } from '@/lib/money/format';
+import { useTheme } from '@/theme/theme';
+import { space } from '@/theme/tokens';
+
+import { financeMessages } from '../messages';
+import { Figure } from './Figure';
+
+const RADIUS = 3 * space.lg;
+/** Each accent is drawn at these opacities, in hexadecimal. */
+const STRENGTHS = ['FF', 'B8', '78', '40'];
+
+/** The chosen month's expenses by category. The smallest share one slice once the shades run out. */
+export function CategoryPie({
+  statistics: { currency, chosen, categories },
+}: {
+  statistics: CurrencyStatistics;
+}): ReactNode {
+  const t = useTexts(financeMessages);
+  const { language } = useLocale();
+  const { colors } = useTheme();
+  if (categories.length === 0) return <AppText tone="textSecond">{t.noExpenses}</AppText>;
+
+  const shades = STRENGTHS.flatMap((strength) => [colors.olive + strength, colors.blue + strength]);
+  const own = categories.length > shades.length ? categories.slice(0, shades.length - 1) : categories;
+  const named = own.map(({ category, minor }) => ({ label: categoryName(category, language), minor }));
+  const rest = named.reduce((left, { minor }) => left - minor, chosen.expense);
+  const slices = rest > 0 ? [...named, { label: t.rest, minor: rest }] : named;
+
+  return (
+    <>
+      <View role="img" accessible aria-label={t.byCategory} style={styles.chart}>
+        <PieChart
+          data={slices.map(({ minor }, i) => ({ value: minor, color: shades[i] }))}
+          radius={RADIUS}
+          strokeWidth={2}
+          strokeColor={colors.card}
+        />
+      </View>
+      <View>
+        {slices.map(({ label, minor }, i) => (
+          <Figure
+            key={shades[i]}
+            label={caption(label, t.percent(Math.round((100 * minor) / chosen.expense)))}
+            value={formatMoney(minor, currency, language)}
+            color={shades[i]}
+            testID="category-total"
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { alignItems: 'center', pointerEvents: 'none' } });

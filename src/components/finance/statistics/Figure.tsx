@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { radius, size, space } from '@/theme/tokens';
+
+interface Props {
+  label: string;
+  value: string;
+  /** Its colour in the chart. */
+  color?: string;
+  testID?: string;
+}
+
+/** One line of a chart's legend, with the figure that the chart draws. */
+export function Figure({ label, value, color, testID }: Props): ReactNode {
+  return (
+    <View style={styles.line} testID={testID}>
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <AppText style={styles.label}>{label}</AppText>
+      <AppText variant="strong" style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+  swatch: { width: size.smallIcon, height: size.smallIcon, borderRadius: radius.pill },
+  label: { flex: 1 },
+  value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

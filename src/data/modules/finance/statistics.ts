@@ -1,0 +1,76 @@
+import { addMonths, firstDayOf, lastDayOf, type Month, monthOf } from '@/lib/dates/days';
+import { groupBy } from '@/lib/groups';
+import type { Currency, Minor } from '@/lib/money/currencies';
+import { homeFirst } from '@/lib/money/totals';
+import { descending } from '@/lib/order';
+
+import { categoryKey } from './categories';
+import type { Ledger } from './ledger';
+import type { Transaction } from './schema';
+
+export const MONTHS_SHOWN = 6;
+
+export interface MonthTotals {
+  month: Month;
+  income: Minor;
+  expense: Minor;
+}
+
+export interface CategoryTotal {
+  category: string;
+  minor: Minor;
+}
+
+export interface CurrencyStatistics {
+  currency: Currency;
+  chosen: MonthTotals;
+  /** The chosen month and those before it, earliest first. */
+  months: MonthTotals[];
+  /** The chosen month's expenses, largest first. */
+  categories: CategoryTotal[];
+}
+
+const sumOf = (transactions: readonly Transaction[]): Minor =>
+  transactions.reduce((sum, { amountMinor }) => sum + amountMinor, 0);
+
+function categoryTotals(expenses: readonly Transaction[]): CategoryTotal[] {
+  const totals = new Map<string, CategoryTotal>();
+  for (const [category, spent] of groupBy(expenses, (expense) => expense.category)) {
+    const key = categoryKey(category);
+    const known = totals.get(key) ?? { category, minor: 0 };
+    totals.set(key, { ...known, minor: known.minor + sumOf(spent) });
+  }
+  return [...totals.values()].sort(descending(({ minor }) => minor));
+}
+
+function statisticsOf(currency: Currency, transactions: Transaction[], chosen: Month): CurrencyStatistics {
+  const byMonth = groupBy(transactions, ({ date }) => monthOf(date));
+  const within = (month: Month, type: Transaction['type']): Transaction[] =>
+    byMonth.get(month)?.filter((transaction) => transaction.type === type) ?? [];
+  const totalsOf = (month: Month): MonthTotals => ({
+    month,
+    income: sumOf(within(month, 'income')),
+    expense: sumOf(within(month, 'expense')),
+  });
+  const totals = totalsOf(chosen);
+  const before = Array.from({ length: MONTHS_SHOWN - 1 }, (_, i) => addMonths(chosen, i + 1 - MONTHS_SHOWN));
+  return {
+    currency,
+    chosen: totals,
+    months: [...before.map(totalsOf), totals],
+    categories: categoryTotals(within(chosen, 'expense')),
+  };
+}
+
+/** One set of figures for each currency that was used in the months shown. */
+export function monthStatistics(
+  transactions: Ledger['transactions'],
+  month: Month,
+  home: Currency,
+): CurrencyStatistics[] {
+  const [from, to] = [firstDayOf(addMonths(month, 1 - MONTHS_SHOWN)), lastDayOf(month)];
+  const shown = transactions.filter(({ date }) => date >= from && date <= to);
+  return [...groupBy(shown, ({ currency }) => currency)]
+    .map(([currency, own]) => statisticsOf(currency, own, month))
+    .sort(homeFirst(home));
+}
