@@ -1,6 +1,19 @@
-import { defineCollection, defineModule } from '@/data/module';
+import { outcomesOf } from '@/data/agenda/completions';
+import { defineCollection, defineModule, type SearchEntry } from '@/data/module';
+import { memoEach } from '@/lib/memo';
+import { formatMoney, formatTotals } from '@/lib/money/format';
 
-import { subscriptionSchema } from './schema';
+import { monthlyTotals, renewalPlansIn, subscriptionEditor } from './renewals';
+import { type Subscription, subscriptionSchema } from './schema';
+
+const aMonth = { en: 'a month', tr: 'aylık toplam' };
+
+const searchEntryOf = memoEach(({ id, name }: Subscription): SearchEntry => ({
+  id,
+  glyph: 'subscription',
+  title: name,
+  href: subscriptionEditor(id),
+}));
 
 export const subscriptionsModule = defineModule({
   name: 'subscriptions',
@@ -13,5 +26,22 @@ export const subscriptionsModule = defineModule({
       schema: () => subscriptionSchema,
     }),
   },
-  creatable: [],
+  creatable: [
+    { label: { en: 'Subscription', tr: 'Abonelik' }, glyph: 'subscription', href: '/subscriptions/edit' },
+  ],
+  tile({ trackedSubscriptions }, { currency, locale: { language } }) {
+    const [first = { minor: 0, currency }, ...others] = monthlyTotals(trackedSubscriptions, currency);
+    return {
+      figure: formatMoney(first.minor, first.currency, language),
+      caption: (others.length > 0 ? `+ ${formatTotals(others, language)} ` : '') + aMonth[language],
+    };
+  },
+  plans({ trackedSubscriptions, completions }, { locale }) {
+    const planOf = renewalPlansIn(locale.language);
+    return trackedSubscriptions.map((subscription) =>
+      planOf(subscription, outcomesOf(completions, subscription.id)),
+    );
+  },
+  searchEntries: ({ trackedSubscriptions }) =>
+    trackedSubscriptions.map((subscription) => searchEntryOf(subscription)),
 });

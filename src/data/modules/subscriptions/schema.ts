@@ -8,6 +8,7 @@ export const subscriptionSchema = object({
   priceMinor: amount(),
   currency: currency(),
   cycle: choice(['monthly', 'yearly', 'weekly']),
+  /** Later renewals count from this date, so it is kept as time passes. */
   nextRenewal: day(),
   active: flag(),
 });

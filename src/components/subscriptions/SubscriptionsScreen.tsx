@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { formMessages } from '@/components/form/messages';
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { Totals } from '@/components/money/Totals';
+import { Card } from '@/components/ui/Card';
+import { section } from '@/components/ui/CardList';
+import { glyphs } from '@/components/ui/glyphs';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Row } from '@/components/ui/Row';
+import { subscriptionsModule } from '@/data/modules/subscriptions';
+import {
+  comingRenewal,
+  monthlyTotals,
+  subscriptionEditor,
+  subscriptionGroups,
+} from '@/data/modules/subscriptions/renewals';
+import type { Subscription } from '@/data/modules/subscriptions/schema';
+import { useStore } from '@/data/storage/store';
+import { formatRelativeDay } from '@/lib/dates/format';
+import { caption } from '@/lib/i18n/messages';
+import { formatMoney } from '@/lib/money/format';
+
+import { subscriptionMessages } from './messages';
+
+function SubscriptionRow({ subscription }: { subscription: Subscription }): ReactNode {
+  const t = useTexts(subscriptionMessages);
+  const { frequencies } = useTexts(formMessages);
+  const { today, locale } = useModuleContext();
+  const { id, name, priceMinor, currency, cycle, active } = subscription;
+  return (
+    <Row
+      title={name}
+      caption={caption(
+        frequencies[cycle],
+        active && t.renews(formatRelativeDay(comingRenewal(subscription, today), today, locale)),
+      )}
+      value={formatMoney(priceMinor, currency, locale.language)}
+      valueTone={active ? undefined : 'textThird'}
+      faded={!active}
+      onPress={() => router.push(subscriptionEditor(id))}
+      testID="subscription-row"
+    />
+  );
+}
+
+export function SubscriptionsScreen(): ReactNode {
+  const t = useTexts(subscriptionMessages);
+  const { today, currency } = useModuleContext();
+  const subscriptions = useStore((state) => state.trackedSubscriptions);
+  const { active, paused } = subscriptionGroups(subscriptions, today);
+  return (
+    <ListScreen
+      title={useTexts(subscriptionsModule.title)}
+      onAdd={() => router.push('/subscriptions/edit')}
+      rows={section(t.active, active).concat(section(t.paused, paused))}
+      renderRow={(subscription: Subscription) => <SubscriptionRow subscription={subscription} />}
+      empty={{ icon: glyphs.subscription, ...t.empty }}
+    >
+      {subscriptions.length > 0 && (
+        <Card>
+          <Totals
+            label={t.monthlyTotal}
+            totals={monthlyTotals(subscriptions, currency)}
+            testID="monthly-total"
+          />
+        </Card>
+      )}
+    </ListScreen>
+  );
+}
