@@ -1,6 +1,30 @@
-import { defineCollection, defineModule } from '@/data/module';
+import { defineCollection, defineModule, type SearchEntry } from '@/data/module';
+import type { Localized } from '@/lib/i18n/messages';
+import { memoEach } from '@/lib/memo';
 
-import { maintenanceSchema, vehicleSchema } from './schema';
+import { maintenanceEditor, servicePlans, serviceType, settleService } from './plans';
+import { type Maintenance, maintenanceSchema, type Vehicle, vehicleSchema } from './schema';
+import { comingServices, isDue } from './services';
+
+const servicesDue: Localized<(count: number) => string> = {
+  en: (count) => (count === 1 ? 'service due' : 'services due'),
+  tr: () => 'bakımın zamanı geldi',
+};
+
+const vehicleEntry = memoEach(({ id, name, plate }: Vehicle): SearchEntry => ({
+  id,
+  glyph: 'vehicle',
+  title: name,
+  text: plate,
+  href: { pathname: '/vehicle/detail', params: { id } },
+}));
+
+const maintenanceEntry = memoEach(({ id, type }: Maintenance): SearchEntry => ({
+  id,
+  glyph: 'service',
+  title: type,
+  href: maintenanceEditor(id),
+}));
 
 export const vehicleModule = defineModule({
   name: 'vehicle',
@@ -15,5 +39,20 @@ export const vehicleModule = defineModule({
       parent: { collection: 'vehicles', field: 'vehicleId' },
     }),
   },
-  creatable: [],
+  creatable: [
+    { label: { en: 'Vehicle', tr: 'Araç' }, glyph: 'vehicle', href: '/vehicle/edit' },
+    { label: serviceType.label, glyph: 'service', href: '/vehicle/maintenance-edit' },
+  ],
+  tile({ vehicles, maintenance }, { today, locale }) {
+    const due = [...comingServices(vehicles, maintenance).values()]
+      .flat()
+      .filter((service) => isDue(service, today));
+    return { figure: String(due.length), caption: servicesDue[locale.language](due.length) };
+  },
+  plans: servicePlans,
+  settle: settleService,
+  searchEntries: ({ vehicles, maintenance }) => [
+    ...vehicles.map((vehicle) => vehicleEntry(vehicle)),
+    ...maintenance.map((record) => maintenanceEntry(record)),
+  ],
 });

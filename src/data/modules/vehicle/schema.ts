@@ -1,8 +1,10 @@
 import { type InferType, object } from 'yup';
 
-import { amount, currency, day, id, text, title, wholeNumber } from '@/lib/validation/fields';
+import { amount, currency, day, id, instant, text, title, wholeNumber } from '@/lib/validation/fields';
 
-const kilometres = wholeNumber(0, 9_999_999);
+export const KM_LIMIT = 9_999_999;
+
+const kilometres = wholeNumber(0, KM_LIMIT);
 
 export const vehicleSchema = object({
   id: id(),
@@ -21,6 +23,8 @@ export const maintenanceSchema = object({
   currency: currency().optional(),
   nextDueDate: day().optional(),
   nextDueKm: kilometres.optional(),
+  /** Set when a tick on the agenda wrote this record: the service that it did. */
+  ticked: object({ maintenanceId: id(), dueDay: day(), doneAt: instant() }).default(undefined).optional(),
 });
 
 export type Vehicle = InferType<typeof vehicleSchema>;

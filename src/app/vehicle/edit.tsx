@@ -1,0 +1,1 @@
+export { VehicleEditor as default } from '@/components/vehicle/VehicleEditor';

@@ -1,0 +1,1 @@
+export { MaintenanceEditor as default } from '@/components/vehicle/MaintenanceEditor';

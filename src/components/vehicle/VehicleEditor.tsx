@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { RecordEditor } from '@/components/form/RecordEditor';
+import { NumberField, TextField, TitleField } from '@/components/form/TextField';
+import { useTexts } from '@/components/hooks/context';
+import type { Vehicle } from '@/data/modules/vehicle/schema';
+import { saveRecord } from '@/data/storage/actions';
+
+import { confirmReading } from './confirmReading';
+import { vehicleMessages } from './messages';
+
+async function save(vehicle: Vehicle, previous: Vehicle | undefined): Promise<boolean> {
+  const isConfirmed = await confirmReading(vehicle.odometerKm, previous?.odometerKm);
+  if (isConfirmed) saveRecord('vehicles', vehicle);
+  return isConfirmed;
+}
+
+export function VehicleEditor(): ReactNode {
+  const t = useTexts(vehicleMessages);
+  return (
+    <RecordEditor
+      collection="vehicles"
+      title={t.vehicle}
+      blank={{ name: '' }}
+      nameOf={({ name }) => name}
+      onSave={save}
+    >
+      {(form, isNew) => (
+        <>
+          <TitleField {...form.field('name')} label={t.name} autoFocus={isNew} />
+          <NumberField {...form.field('odometerKm')} label={t.odometer} />
+          <TextField
+            {...form.field('plate')}
+            label={t.plate}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </>
+      )}
+    </RecordEditor>
+  );
+}

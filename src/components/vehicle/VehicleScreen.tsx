@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { useRouteRecord } from '@/components/hooks/useRouteRecord';
+import { Button } from '@/components/ui/Button';
+import { section } from '@/components/ui/CardList';
+import { glyphs } from '@/components/ui/glyphs';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Row } from '@/components/ui/Row';
+import { maintenanceEditor } from '@/data/modules/vehicle/plans';
+import type { Maintenance, Vehicle } from '@/data/modules/vehicle/schema';
+import {
+  comingServices,
+  formatKm,
+  historyOf,
+  isDue,
+  type Service,
+  soonestFirst,
+} from '@/data/modules/vehicle/services';
+import { useStore } from '@/data/storage/store';
+import { formatRelativeDay } from '@/lib/dates/format';
+import { caption } from '@/lib/i18n/messages';
+import { formatMoney } from '@/lib/money/format';
+
+import { vehicleMessages } from './messages';
+
+function ServiceRow({ service }: { service: Service }): ReactNode {
+  const t = useTexts(vehicleMessages);
+  const { today, locale } = useModuleContext();
+  const { id, type, nextDueDate, nextDueKm } = service.record;
+  const due = isDue(service, today);
+  const limits = [
+    ...(nextDueDate ? [formatRelativeDay(nextDueDate, today, locale)] : []),
+    ...(nextDueKm === undefined ? [] : [formatKm(nextDueKm, locale.language)]),
+  ];
+  return (
+    <Row
+      icon={glyphs.service}
+      title={type}
+      caption={caption(due && t.due, t.dateOrDistance(limits))}
+      captionTone={due ? 'olive' : undefined}
+      onPress={() => router.push(maintenanceEditor(id))}
+      testID="service-row"
+    />
+  );
+}
+
+function MaintenanceRow({ record }: { record: Maintenance }): ReactNode {
+  const { today, locale, currency } = useModuleContext();
+  const { id, type, date, odometerKm, costMinor } = record;
+  return (
+    <Row
+      title={type}
+      caption={caption(
+        formatRelativeDay(date, today, locale),
+        odometerKm !== undefined && formatKm(odometerKm, locale.language),
+      )}
+      value={costMinor ? formatMoney(costMinor, record.currency ?? currency, locale.language) : undefined}
+      onPress={() => router.push(maintenanceEditor(id))}
+      testID="maintenance-row"
+    />
+  );
+}
+
+function ServiceBook({ vehicle: { id, name, plate, odometerKm } }: { vehicle: Vehicle }): ReactNode {
+  const t = useTexts(vehicleMessages);
+  const { today, locale } = useModuleContext();
+  const services = useStore(({ vehicles, maintenance }) => comingServices(vehicles, maintenance).get(id));
+  const history = historyOf(
+    useStore((state) => state.maintenance),
+    id,
+  );
+  return (
+    <ListScreen<Service | Maintenance>
+      title={name}
+      subtitle={caption(plate, formatKm(odometerKm, locale.language))}
+      actions={
+        <Button
+          kind="link"
+          icon={Pencil}
+          label={t.editVehicle}
+          onPress={() => router.push({ pathname: '/vehicle/edit', params: { id } })}
+          testID="edit"
+        />
+      }
+      onAdd={() => router.push({ pathname: '/vehicle/maintenance-edit', params: { vehicleId: id } })}
+      rows={[...section(t.upcoming, soonestFirst(services ?? [], today)), ...section(t.history, history)]}
+      renderRow={(row) => ('record' in row ? <ServiceRow service={row} /> : <MaintenanceRow record={row} />)}
+      empty={{ icon: glyphs.service, ...t.noRecords }}
+    />
+  );
+}
+
+export function VehicleScreen(): ReactNode {
+  const vehicle = useRouteRecord('vehicles', '/vehicle');
+  return vehicle && <ServiceBook vehicle={vehicle} />;
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useModuleContext, useTexts } from '@/components/hooks/context';
+import { glyphs } from '@/components/ui/glyphs';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { Row } from '@/components/ui/Row';
+import type { Vehicle } from '@/data/modules/vehicle/schema';
+import { comingServices, formatKm, isDue } from '@/data/modules/vehicle/services';
+import { useStore } from '@/data/storage/store';
+import { caption } from '@/lib/i18n/messages';
+
+import { vehicleMessages } from './messages';
+
+function VehicleRow({ vehicle: { id, name, plate, odometerKm } }: { vehicle: Vehicle }): ReactNode {
+  const t = useTexts(vehicleMessages);
+  const { today, locale } = useModuleContext();
+  const services = useStore(({ vehicles, maintenance }) => comingServices(vehicles, maintenance).get(id));
+  const dueCount = services?.filter((service) => isDue(service, today)).length ?? 0;
+  return (
+    <Row
+      icon={glyphs.vehicle}
+      title={name}
+      caption={caption(plate, formatKm(odometerKm, locale.language), dueCount > 0 && t.servicesDue(dueCount))}
+      captionTone={dueCount > 0 ? 'olive' : undefined}
+      onPress={() => router.push({ pathname: '/vehicle/detail', params: { id } })}
+      testID="vehicle-row"
+    />
+  );
+}
+
+export function VehiclesScreen(): ReactNode {
+  const t = useTexts(vehicleMessages);
+  const vehicles = useStore((state) => state.vehicles);
+  return (
+    <ListScreen
+      title={t.vehicle}
+      onAdd={() => router.push('/vehicle/edit')}
+      rows={vehicles}
+      renderRow={(vehicle: Vehicle) => <VehicleRow vehicle={vehicle} />}
+      empty={{ icon: glyphs.vehicle, ...t.noVehicles }}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { type Day, LAST_DAY } from '@/lib/dates/days';
+import { groupBy, sortedBy } from '@/lib/groups';
+import type { Language } from '@/lib/i18n/messages';
+import { memoEach, memoLast } from '@/lib/memo';
+import { groupDigits } from '@/lib/money/format';
+import { fold } from '@/lib/text/fold';
+
+import type { Maintenance, Vehicle } from './schema';
+
+/** The next service that a maintenance record calls for. */
+export interface Service {
+  id: string;
+  record: Maintenance;
+  vehicle: Vehicle;
+}
+
+export const formatKm = (km: number, language: Language): string =>
+  `${groupDigits(String(km), language)}\u00a0km`;
+
+export const isDueByOdometer = ({ record, vehicle }: Service): boolean =>
+  record.nextDueKm !== undefined && vehicle.odometerKm >= record.nextDueKm;
+
+export const isDue = (service: Service, today: Day): boolean =>
+  today >= (service.record.nextDueDate ?? LAST_DAY) || isDueByOdometer(service);
+
+const recordsByVehicle = memoEach((maintenance: readonly Maintenance[]) =>
+  groupBy(maintenance, ({ vehicleId }) => vehicleId),
+);
+
+const latestFirst = memoEach((records: readonly Maintenance[]) =>
+  sortedBy(records, ({ date }) => date).reverse(),
+);
+
+export function historyOf(maintenance: readonly Maintenance[], vehicleId: string): readonly Maintenance[] {
+  return latestFirst(recordsByVehicle(maintenance).get(vehicleId) ?? []);
+}
+
+const typeKey = (type: string): string => fold(type).trim().replace(/\s+/g, ' ');
+
+const typeKeyOf = memoEach(({ type }: Maintenance) => typeKey(type));
+
+/** On the same day the higher reading is the newer, and failing that the one entered later. */
+function replaces(record: Maintenance, other: Maintenance): boolean {
+  if (record.date !== other.date) return record.date > other.date;
+  return (record.odometerKm ?? Infinity) >= (other.odometerKm ?? 0);
+}
+
+/** The newest record of each type. */
+function newestOfEachType(records: readonly Maintenance[]): Maintenance[] {
+  const done = new Set(records.map(({ ticked }) => ticked?.maintenanceId));
+  const newest = new Map<string, Maintenance>();
+  for (const record of records) {
+    const key = typeKeyOf(record);
+    const other = newest.get(key);
+    if (!done.has(record.id) && (!other || replaces(record, other))) newest.set(key, record);
+  }
+  return [...newest.values()];
+}
+
+/** By vehicle. A newer record of a type replaces the older one's service, even when it sets none itself. */
+export const comingServices = memoLast(
+  (vehicles: readonly Vehicle[], maintenance: readonly Maintenance[]) => {
+    const byVehicle = recordsByVehicle(maintenance);
+    const services = new Map<string, Service[]>();
+    for (const vehicle of vehicles) {
+      const records = byVehicle.get(vehicle.id);
+      if (!records) continue;
+      const calling = newestOfEachType(records).filter(
+        ({ nextDueDate, nextDueKm }) => nextDueDate !== undefined || nextDueKm !== undefined,
+      );
+      services.set(
+        vehicle.id,
+        calling.map((record) => ({ id: `${record.id}:next`, record, vehicle })),
+      );
+    }
+    return services as ReadonlyMap<string, readonly Service[]>;
+  },
+);
+
+/** Those that are due, then the rest by date. */
+export function soonestFirst(services: readonly Service[], today: Day): Service[] {
+  return sortedBy(services, (service) =>
+    isDue(service, today) ? '' : (service.record.nextDueDate ?? LAST_DAY),
+  );
+}
+
+const SUGGESTION_LIMIT = 6;
+
+/** The types most recently used for this vehicle, then the common ones. */
+export function typeSuggestions(
+  maintenance: readonly Maintenance[],
+  vehicleId: string,
+  common: readonly string[],
+): string[] {
+  const byKey = new Map<string, string>();
+  for (const type of [...historyOf(maintenance, vehicleId).map((record) => record.type), ...common]) {
+    if (!byKey.has(typeKey(type))) byKey.set(typeKey(type), type);
+    if (byKey.size === SUGGESTION_LIMIT) break;
+  }
+  return [...byKey.values()];
+}
