@@ -14,7 +14,6 @@ async function openSampleVehicle(page: Page) {
 test('a vehicle is added and edited, and undoing its deletion brings its records back', async ({ page }) => {
   await page.goto('/vehicle');
   await addRecord(page, { name: 'Van', odometerKm: '84.200' });
-  await openVehicle(page);
   await addRecord(page, { type: 'Tyres' });
   await page.getByTestId('edit').click();
   await fill(page, { name: 'Blue van' });
@@ -32,7 +31,6 @@ test('a vehicle is added and edited, and undoing its deletion brings its records
 test('a maintenance record is added, edited, deleted and brought back', async ({ page }) => {
   await page.goto('/vehicle');
   await addRecord(page, { name: 'Van', odometerKm: '100' });
-  await openVehicle(page);
   await addEditDeleteUndo(page, {
     row: 'maintenance-row',
     add: { fields: { type: 'Tyres', nextDueKm: '20000' }, shows: 'Tyres' },

@@ -58,7 +58,7 @@ export function MaintenanceEditor(): ReactNode {
   if (!vehicle) {
     return (
       <Sheet title={t.maintenance}>
-        <EmptyState icon={glyphs.vehicle} {...t.noVehicles} onAdd={() => router.push('/vehicle/edit')} />
+        <EmptyState icon={glyphs.vehicle} {...t.noVehicles} onAdd={() => router.replace('/vehicle/edit')} />
       </Sheet>
     );
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { RecordEditor } from '@/components/form/RecordEditor';
 import { NumberField, TextField, TitleField } from '@/components/form/TextField';
 import { useTexts } from '@/components/hooks/context';
+import { vehiclePage } from '@/data/modules/vehicle/plans';
 import type { Vehicle } from '@/data/modules/vehicle/schema';
 import { saveRecord } from '@/data/storage/actions';
 
@@ -24,6 +25,7 @@ export function VehicleEditor(): ReactNode {
       blank={{ name: '' }}
       nameOf={({ name }) => name}
       onSave={save}
+      pageOf={vehiclePage}
     >
       {(form, isNew) => (
         <>

@@ -5,6 +5,7 @@ import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { glyphs } from '@/components/ui/glyphs';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
+import { vehiclePage } from '@/data/modules/vehicle/plans';
 import type { Vehicle } from '@/data/modules/vehicle/schema';
 import { comingServices, formatKm, isDue } from '@/data/modules/vehicle/services';
 import { useStore } from '@/data/storage/store';
@@ -23,7 +24,7 @@ function VehicleRow({ vehicle: { id, name, plate, odometerKm } }: { vehicle: Veh
       title={name}
       caption={caption(plate, formatKm(odometerKm, locale.language), dueCount > 0 && t.servicesDue(dueCount))}
       captionTone={dueCount > 0 ? 'olive' : undefined}
-      onPress={() => router.push({ pathname: '/vehicle/detail', params: { id } })}
+      onPress={() => router.push(vehiclePage(id))}
       testID="vehicle-row"
     />
   );

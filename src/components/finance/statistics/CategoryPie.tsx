@@ -9,12 +9,14 @@ import type { CurrencyStatistics } from '@/data/modules/finance/statistics';
 import { caption } from '@/lib/i18n/messages';
 import { formatMoney } from '@/lib/money/format';
 import { useTheme } from '@/theme/theme';
-import { space } from '@/theme/tokens';
+import { space, typography } from '@/theme/tokens';
 
 import { financeMessages } from '../messages';
 import { Figure } from './Figure';
 
-const RADIUS = 3 * space.lg;
+const RADIUS = 2 * space.xxl;
+/** A thinner slice has no room for its label. */
+const LEAST_LABELLED_PERCENT = 6;
 /** Each accent is drawn at these opacities, in hexadecimal. */
 const STRENGTHS = ['FF', 'B8', '78', '40'];
 
@@ -34,13 +36,27 @@ export function CategoryPie({
   const named = own.map(({ category, minor }) => ({ label: categoryName(category, language), minor }));
   const rest = named.reduce((left, { minor }) => left - minor, chosen.expense);
   const slices = rest > 0 ? [...named, { label: t.rest, minor: rest }] : named;
+  const percentOf = (minor: number): number => Math.round((100 * minor) / chosen.expense);
 
   return (
     <>
       <View role="img" accessible aria-label={t.byCategory} style={styles.chart}>
         <PieChart
-          data={slices.map(({ minor }, i) => ({ value: minor, color: shades[i] }))}
+          data={slices.map(({ minor }, i) => ({
+            value: minor,
+            color: shades[i],
+            ...(percentOf(minor) >= LEAST_LABELLED_PERCENT &&
+              slices.length > 1 && { text: t.percent(percentOf(minor)) }),
+          }))}
           radius={RADIUS}
+          showText
+          showTextBackground
+          labelsPosition="outward"
+          textSize={typography.caption.fontSize}
+          textColor={colors.text}
+          textBackgroundColor={colors.card}
+          textBackgroundRadius={space.md}
+          font="sans-serif"
           strokeWidth={2}
           strokeColor={colors.card}
         />
@@ -49,7 +65,7 @@ export function CategoryPie({
         {slices.map(({ label, minor }, i) => (
           <Figure
             key={shades[i]}
-            label={caption(label, t.percent(Math.round((100 * minor) / chosen.expense)))}
+            label={caption(label, t.percent(percentOf(minor)))}
             value={formatMoney(minor, currency, language)}
             color={shades[i]}
             testID="category-total"

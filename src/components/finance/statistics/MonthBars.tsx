@@ -45,6 +45,9 @@ export function MonthBars({
   return (
     <>
       <View role="img" accessible aria-label={spoken.join('. ')} style={styles.chart} testID="month-bars">
+        <AppText variant="caption" tone="textThird" style={styles.scale}>
+          {money(tallest)}
+        </AppText>
         <BarChart
           data={bars}
           width={width}
@@ -101,6 +104,8 @@ export function MonthBars({
 
 const styles = StyleSheet.create({
   chart: { pointerEvents: 'none' },
+  // Rests on the top rule, whose value it gives.
+  scale: { marginBottom: -space.sm },
   labels: { flexDirection: 'row' },
   label: { flex: 1 },
 });

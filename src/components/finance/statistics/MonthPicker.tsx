@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { calendarMessages } from '@/components/calendar/messages';
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -14,6 +15,7 @@ import { financeMessages } from '../messages';
 
 export function MonthPicker({ month, onChange }: { month: Month; onChange(month: Month): void }): ReactNode {
   const t = useTexts(financeMessages);
+  const { previousMonth, nextMonth } = useTexts(calendarMessages);
   const layout = useLayout();
   const { today, locale } = useModuleContext();
   return (
@@ -26,14 +28,15 @@ export function MonthPicker({ month, onChange }: { month: Month; onChange(month:
       )}
       <IconButton
         icon={ChevronLeft}
-        label={t.earlierMonth}
+        label={previousMonth}
         onPress={() => onChange(addMonths(month, -1))}
         testID="statistics-previous"
       />
       <IconButton
         icon={ChevronRight}
-        label={t.laterMonth}
+        label={nextMonth}
         onPress={() => onChange(addMonths(month, 1))}
+        edge
         testID="statistics-next"
       />
     </View>

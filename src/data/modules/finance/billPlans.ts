@@ -3,7 +3,6 @@ import type { Href } from 'expo-router';
 import { outcomesOf } from '@/data/agenda/completions';
 import { nextOpen, occurrenceOn } from '@/data/agenda/occurrences';
 import { type Occurrence, ON_TIME, type Outcomes, type Plan, type PlanType } from '@/data/agenda/plan';
-import { addDays, FIRST_DAY } from '@/lib/dates/days';
 import { momentOf } from '@/lib/dates/wallClock';
 import type { Language } from '@/lib/i18n/messages';
 import { memoEach, memoLast } from '@/lib/memo';
@@ -32,10 +31,7 @@ export const billType: PlanType = {
 export interface BillState {
   id: string;
   bill: Bill;
-  /** The present schedule. */
   plan: Plan;
-  /** Holds the payments from before the schedule changed. */
-  earlier?: Plan;
   /** The earliest unpaid date. */
   next?: Occurrence;
   /** The latest paid or skipped date. */
@@ -63,19 +59,9 @@ function stateOf(bill: Bill, completed: Outcomes, language: Language): BillState
     outcomes,
     alerts: ON_TIME,
   };
-  const earlier: Plan | undefined = restartsOn
-    ? {
-        ...plan,
-        id: `${id}:earlier`,
-        start: FIRST_DAY,
-        endDate: addDays(restartsOn, -1),
-        repeat: { freq: 'daily' },
-        off: true,
-      }
-    : undefined;
   const lastDay = outcomes.size > 0 ? [...outcomes.keys()].sort().at(-1) : undefined;
   const last = lastDay ? occurrenceOn(plan, lastDay) : undefined;
-  return { id, bill, plan, earlier, next: nextOpen(plan, plan.start), last };
+  return { id, bill, plan, next: nextOpen(plan, plan.start), last };
 }
 
 const statesIn = memoLast((language: Language) =>

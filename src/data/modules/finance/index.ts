@@ -42,7 +42,7 @@ export const financeModule = defineModule({
   },
   plans: (ledger, context) =>
     billStates(ledger.bills, ledger.completions, context.locale.language)
-      .flatMap(({ plan, earlier }) => (earlier ? [plan, earlier] : plan))
+      .map(({ plan }) => plan)
       .concat(debtPlans(ledger, context)),
   settle(ledger, { plan, day }, outcome) {
     if (plan.type === debtType) {

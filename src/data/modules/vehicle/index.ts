@@ -2,7 +2,7 @@ import { defineCollection, defineModule, type SearchEntry } from '@/data/module'
 import type { Localized } from '@/lib/i18n/messages';
 import { memoEach } from '@/lib/memo';
 
-import { maintenanceEditor, servicePlans, serviceType, settleService } from './plans';
+import { maintenanceEditor, servicePlans, serviceType, settleService, vehiclePage } from './plans';
 import { type Maintenance, maintenanceSchema, type Vehicle, vehicleSchema } from './schema';
 import { comingServices, isDue } from './services';
 
@@ -16,7 +16,7 @@ const vehicleEntry = memoEach(({ id, name, plate }: Vehicle): SearchEntry => ({
   glyph: 'vehicle',
   title: name,
   text: plate,
-  href: { pathname: '/vehicle/detail', params: { id } },
+  href: vehiclePage(id),
 }));
 
 const maintenanceEntry = memoEach(({ id, type }: Maintenance): SearchEntry => ({

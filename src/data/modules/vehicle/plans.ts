@@ -25,6 +25,8 @@ interface Garage {
   completions: readonly Completion[];
 }
 
+export const vehiclePage = (id: string): Href => ({ pathname: '/vehicle/detail', params: { id } });
+
 export const maintenanceEditor = (id: string): Href => ({
   pathname: '/vehicle/maintenance-edit',
   params: { id },
