@@ -57,3 +57,29 @@ export async function addEditDeleteUndo(page: Page, { row, add, edit, openEditor
   await page.getByTestId('undo').click();
   await expect(rows).toContainText(edit.shows);
 }
+
+/** The same for a parent, which opens a screen of its own. `addChild` fills that screen, and `child` is its rows' test id. */
+export async function addEditDeleteUndoParent(
+  page: Page,
+  { row, add, edit, child, addChild }: Life & { child: string; addChild(): Promise<void> },
+) {
+  const rows = page.getByTestId(row);
+  const heading = page.getByRole('heading', { level: 1 });
+
+  await addRecord(page, add.fields);
+  await expect(heading).toHaveText(add.shows);
+  await addChild();
+
+  await page.getByTestId('edit').click();
+  await fill(page, edit.fields);
+  await save(page);
+  await expect(heading).toHaveText(edit.shows);
+
+  await page.getByTestId('edit').click();
+  await deleteRecord(page);
+  await expect(rows).toHaveCount(0);
+
+  await page.getByTestId('undo').click();
+  await rows.filter({ hasText: edit.shows }).click();
+  await expect(page.getByTestId(child)).toHaveCount(1);
+}

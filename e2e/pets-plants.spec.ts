@@ -1,0 +1,38 @@
+import { expect, save, test } from './support/app';
+import { addEditDeleteUndo, addEditDeleteUndoParent, addRecord } from './support/records';
+
+test.beforeEach(({ page }) => page.goto('/pets-plants'));
+
+test('a pet is added, edited, deleted and brought back with its tasks', async ({ page }) => {
+  await addEditDeleteUndoParent(page, {
+    row: 'subject-row',
+    add: { fields: { name: 'Tekir' }, shows: 'Tekir' },
+    edit: { fields: { name: 'Pamuk' }, shows: 'Pamuk' },
+    child: 'care-task-row',
+    addChild: () => addRecord(page, {}),
+  });
+});
+
+test('a care task is added, edited, deleted and brought back', async ({ page }) => {
+  await addRecord(page, { name: 'Tekir' });
+  await addEditDeleteUndo(page, {
+    row: 'care-task-row',
+    add: { fields: {}, shows: 'Feed' },
+    edit: { fields: { nextDue: '2027-01-20' }, shows: 'Wed 20 Jan' },
+  });
+});
+
+test('a care task begun on the dashboard asks whose it is', async ({ page }) => {
+  await addRecord(page, { name: 'Tekir' });
+  await page.getByTestId('back').filter({ visible: true }).click();
+  await expect(page.getByTestId('subject-row')).toBeVisible();
+  await page.getByTestId('back').click();
+
+  await page.getByTestId('dashboard-add').click();
+  await page.getByRole('button', { name: 'Care task' }).click();
+  await page.getByRole('button', { name: 'Tekir' }).click();
+  await page.getByTestId('action-other').click();
+  await page.getByTestId('field-action').pressSequentially('veterinary drops');
+  await save(page);
+  await expect(page.getByTestId('agenda-row')).toContainText('Tekir: veterinary drops');
+});

@@ -1,0 +1,185 @@
+import { completeOccurrence, reopenOccurrence, skipOccurrence } from '@/data/agenda/actions';
+import { handleAlertEvent } from '@/data/services/alerts/events';
+import { undoLast } from '@/data/services/notices';
+import { deleteRecord } from '@/data/storage/actions';
+import {
+  calendarDay,
+  dashboard,
+  nextAlerts,
+  nextAlertTimes,
+  openOrganizer,
+  setClock,
+  stored,
+  tileOf,
+} from '@test/organizer';
+
+import { saveMedication } from './actions';
+import { appointmentsAround } from './lists';
+
+const TODAY = '2027-03-10';
+
+function takeMedication(times: string[], fields = {}) {
+  const medication = {
+    id: 'iron',
+    name: 'Iron',
+    dose: '1 tablet',
+    times,
+    startDate: '2027-03-01',
+    active: true,
+  };
+  openOrganizer(`${TODAY}T10:00`, { medications: [{ ...medication, ...fields }] });
+}
+
+function edit(changes: object) {
+  const [previous] = stored().medications;
+  saveMedication({ ...previous, ...changes }, previous, TODAY);
+}
+
+const dueTimes = () => dashboard().timed.map(({ time }) => time);
+const take = (time: string, day = TODAY) =>
+  completeOccurrence(
+    calendarDay(day).find((dose) => dose.time === time),
+    new Date(),
+  );
+
+describe('doses', () => {
+  test('each time of day is a row and an alert, even if it is listed twice', () => {
+    takeMedication(['20:00', '08:00', '20:00']);
+    expect(dueTimes()).toEqual(['08:00', '20:00']);
+    expect(nextAlertTimes(3)).toEqual(['2027-03-10T20:00', '2027-03-11T08:00', '2027-03-11T20:00']);
+  });
+
+  test('earlier days lapse, and the last day is included', () => {
+    takeMedication(['20:00'], { endDate: '2027-03-11' });
+    expect(dashboard().overdue).toEqual([]);
+    expect(nextAlertTimes()).toEqual(['2027-03-10T20:00', '2027-03-11T20:00']);
+  });
+
+  test('Taken logs that dose alone, and can be taken back', () => {
+    takeMedication(['08:00', '20:00']);
+    take('20:00');
+    expect(stored().doseLogs).toEqual([
+      { medicationId: 'iron', scheduledAt: '2027-03-10T20:00', takenAt: '2027-03-10T10:00:00.000Z' },
+    ]);
+    expect(dueTimes()).toEqual(['08:00']);
+    expect(nextAlertTimes(1)).toEqual(['2027-03-11T08:00']);
+    expect(tileOf('health')).toEqual({ figure: '1', caption: 'dose left today' });
+
+    reopenOccurrence(dashboard().settled[0]);
+    expect(dueTimes()).toEqual(['08:00', '20:00']);
+  });
+
+  test('a skipped dose is settled but not taken', () => {
+    takeMedication(['08:00']);
+    skipOccurrence(dashboard().timed[0], new Date());
+    expect(dashboard().settled[0].outcome.skipped).toBe(true);
+    expect(stored().doseLogs[0].takenAt).toBeUndefined();
+  });
+
+  test('a restored log that was never taken leaves its dose due', () => {
+    takeMedication(['08:00']);
+    openOrganizer(`${TODAY}T10:00`, {
+      ...stored(),
+      doseLogs: [{ medicationId: 'iron', scheduledAt: `${TODAY}T08:00` }],
+    });
+    take('08:00');
+    expect(stored().doseLogs).toEqual([expect.objectContaining({ takenAt: expect.any(String) })]);
+  });
+
+  test('field report 21: Taken after midnight is logged for the day before', () => {
+    takeMedication(['23:30']);
+    const [{ id, at }] = nextAlerts(1);
+    setClock('2027-03-11T00:20');
+    handleAlertEvent({ type: 'done', id, deliveredAt: at }, new Date());
+
+    expect(stored().doseLogs).toEqual([
+      { medicationId: 'iron', scheduledAt: '2027-03-10T23:30', takenAt: '2027-03-11T00:20:00.000Z' },
+    ]);
+    expect(dueTimes()).toEqual(['23:30']);
+    expect(nextAlertTimes(1)).toEqual(['2027-03-11T23:30']);
+  });
+
+  test('a paused medication keeps its history, and has no row or alert until it is resumed', () => {
+    takeMedication(['08:00', '20:00']);
+    take('08:00');
+    edit({ active: false });
+    expect([dueTimes(), nextAlertTimes()]).toEqual([[], []]);
+    expect(dashboard().settled).toHaveLength(1);
+
+    edit({ active: true });
+    expect(dueTimes()).toEqual(['20:00']);
+  });
+
+  test('deleting a medication takes its logs and alerts, and Undo returns them', () => {
+    takeMedication(['08:00', '20:00']);
+    take('08:00');
+    deleteRecord('medications', 'iron', 'Iron');
+    expect([stored().doseLogs, nextAlertTimes()]).toEqual([[], []]);
+
+    undoLast();
+    expect([dueTimes(), nextAlertTimes(1)]).toEqual([['20:00'], ['2027-03-10T20:00']]);
+  });
+});
+
+describe('changing the times after a dose was taken', () => {
+  test.each([
+    { before: ['08:00', '20:00'], taken: ['08:00'], after: ['11:00', '20:00'], due: ['20:00'] },
+    { before: ['08:00', '20:00'], taken: ['20:00'], after: ['09:00', '21:00'], due: ['09:00'] },
+    { before: ['08:00', '09:00'], taken: ['09:00', '08:00'], after: ['11:00', '22:00'], due: [] },
+    { before: ['08:00'], taken: ['08:00'], after: ['09:00', '21:00'], due: ['21:00'] },
+    { before: ['08:00'], taken: ['08:00'], after: ['08:00', '11:00'], due: ['11:00'] },
+    { before: ['08:00', '20:00'], taken: ['08:00'], after: ['20:00'], due: ['20:00'] },
+  ])('$before to $after with $taken taken leaves $due', ({ before, taken, after, due }) => {
+    takeMedication(before);
+    taken.forEach((time) => take(time));
+    edit({ times: after });
+    expect(dueTimes()).toEqual(due);
+    expect(stored().doseLogs).toHaveLength(taken.length);
+  });
+
+  test('removing a time and adding its successor later is a move too', () => {
+    takeMedication(['08:00', '20:00']);
+    take('08:00');
+    edit({ times: ['20:00'] });
+    edit({ times: ['11:00', '20:00'] });
+    expect(dueTimes()).toEqual(['20:00']);
+  });
+
+  test('earlier days still show as taken', () => {
+    takeMedication(['08:00']);
+    take('08:00', '2027-03-09');
+    edit({ times: ['11:00'] });
+    expect(calendarDay('2027-03-09')).toMatchObject([{ outcome: { skipped: false } }]);
+    expect(dueTimes()).toEqual(['11:00']);
+  });
+});
+
+describe('appointments', () => {
+  const on = (at: string) => ({ id: at, title: 'Dentist', at });
+
+  test('one alerts a day and an hour before, and lapses after its day', () => {
+    openOrganizer(`${TODAY}T10:00`, { appointments: [on('2027-03-14T00:30'), on('2027-03-09T11:00')] });
+    expect(nextAlertTimes()).toEqual(['2027-03-13T00:30', '2027-03-13T23:30']);
+    expect(dashboard().overdue).toEqual([]);
+    expect(tileOf('health')).toEqual({ figure: '1', caption: 'appointment ahead' });
+  });
+
+  test('one without a time alerts the day before and on its day', () => {
+    openOrganizer(`${TODAY}T10:00`, { appointments: [on('2027-03-14')] });
+    expect(nextAlertTimes()).toEqual(['2027-03-13T09:00', '2027-03-14T09:00']);
+  });
+
+  test('a tick is a completion, not a dose', () => {
+    openOrganizer(`${TODAY}T10:00`, { appointments: [on(`${TODAY}T15:00`)] });
+    take('15:00');
+    expect([stored().completions.length, stored().doseLogs, nextAlertTimes()]).toEqual([1, [], []]);
+  });
+
+  test('the list runs outward from today', () => {
+    const days = ['2027-03-01', '2027-04-01T08:00', '2027-03-09T23:00', `${TODAY}T00:00`];
+    expect(appointmentsAround(days.map(on), TODAY)).toEqual({
+      upcoming: [on(days[3]), on(days[1])],
+      past: [on(days[2]), on(days[0])],
+    });
+  });
+});
