@@ -33,14 +33,12 @@ interface Life {
   /** What to type, and a text that the row then shows. */
   add: { fields: Fields; shows: string };
   edit: { fields: Fields; shows: string };
-  /** Opens the editor, when a tap on the row leads elsewhere. */
-  openEditor?(): Promise<void>;
 }
 
 /** Takes one record through its whole life, on a list that is showing and has no such rows yet. */
-export async function addEditDeleteUndo(page: Page, { row, add, edit, openEditor }: Life) {
+export async function addEditDeleteUndo(page: Page, { row, add, edit }: Life) {
   const rows = page.getByTestId(row);
-  const open = openEditor ?? (() => rows.getByRole('button').first().click());
+  const open = () => rows.getByRole('button').first().click();
 
   await addRecord(page, add.fields);
   await expect(rows).toContainText(add.shows);
@@ -58,11 +56,15 @@ export async function addEditDeleteUndo(page: Page, { row, add, edit, openEditor
   await expect(rows).toContainText(edit.shows);
 }
 
-/** The same for a parent, which opens a screen of its own. `addChild` fills that screen, and `child` is its rows' test id. */
-export async function addEditDeleteUndoParent(
-  page: Page,
-  { row, add, edit, child, addChild }: Life & { child: string; addChild(): Promise<void> },
-) {
+interface ParentLife extends Life {
+  /** Adds one child on the parent's screen. */
+  addChild(): Promise<void>;
+  /** The test id of that screen's rows. */
+  child: string;
+}
+
+/** The same for a parent, which opens a screen of its own, titled with what `shows`. */
+export async function addEditDeleteUndoParent(page: Page, { row, add, edit, child, addChild }: ParentLife) {
   const rows = page.getByTestId(row);
   const heading = page.getByRole('heading', { level: 1 });
 
