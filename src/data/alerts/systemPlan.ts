@@ -1,7 +1,8 @@
 import { openBetween, openOn } from '@/data/agenda/occurrences';
 import type { Occurrence, Plan } from '@/data/agenda/plan';
-import { type Day, LAST_DAY, laterDay, weekdayOf, WEEKDAYS } from '@/lib/dates/days';
+import { addDays, type Day, daysBetween, LAST_DAY, laterDay, weekdayOf, WEEKDAYS } from '@/lib/dates/days';
 import { localDay, localPlannedAt, type PlannedAt, type Time, toPlannedAt } from '@/lib/dates/wallClock';
+import { partition } from '@/lib/groups';
 import { ascending } from '@/lib/order';
 import type { SystemAlarm, WeeklyPattern } from '@/lib/platform/notifier/systemAlarms';
 
@@ -29,13 +30,19 @@ function weekdaysOf({ repeat, start }: Plan): readonly number[] | undefined {
 function patternOf(plan: Plan, today: Day, untimedAlertTime: Time): WeeklyPattern | undefined {
   const { endDate, outcomes, moves = [], pauses = [] } = plan;
   const weekdays = weekdaysOf(plan);
-  // A pattern can begin late, but it can neither end nor break off.
-  if (!weekdays || endDate || pauses.some(({ from }) => from > today)) return undefined;
-  const irregular = [...outcomes.keys(), ...moves.map(({ day }) => day)];
+  const [coming, begun] = partition(pauses, ({ from }) => from > today);
+  // A pattern can begin late and leave out single days, but it cannot end.
+  if (!weekdays || endDate || coming.some(({ from, until }) => daysBetween(from, until) > RINGS_AHEAD)) {
+    return undefined;
+  }
+  const paused = coming.flatMap(({ from, until }) =>
+    Array.from({ length: daysBetween(from, until) }, (_, i) => addDays(from, i)),
+  );
+  const irregular = [...outcomes.keys(), ...moves.map(({ day }) => day), ...paused];
   return {
     weekdays: [...weekdays],
     time: plan.time ?? untimedAlertTime,
-    from: pauses.reduce((from, { until }) => laterDay(from, until), plan.start),
+    from: begun.reduce((from, { until }) => laterDay(from, until), plan.start),
     except: [...new Set(irregular.filter((day) => day >= today))].sort(),
   };
 }

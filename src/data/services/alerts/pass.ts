@@ -15,6 +15,7 @@ import { syncSystemAlarms, takeSystemEvents } from './syncSystemAlarms';
 export interface AlertAdapters {
   notifier: Notifier;
   systemAlarms: SystemAlarms | null;
+  flushStore(): Promise<void>;
 }
 
 function dropWhatIsOver(): void {
@@ -32,6 +33,7 @@ function dropWhatIsOver(): void {
 export function createPass({
   notifier,
   systemAlarms,
+  flushStore,
 }: AlertAdapters): (since: number) => Promise<AlertStatus> {
   let held: readonly Plan[] | undefined;
   let wasNeutral: boolean | undefined;
@@ -47,7 +49,7 @@ export function createPass({
       }
     };
 
-    if (systemAlarms) await attempt(() => takeSystemEvents(systemAlarms));
+    if (systemAlarms) await attempt(() => takeSystemEvents(systemAlarms, flushStore));
     const permission = await attempt(() => notifier.permissionState());
     const alarmPermissions = await attempt(async () => systemAlarms?.getPermissions());
 

@@ -8,6 +8,7 @@ import { reportFailure } from '../notices';
 import { handleAlertEvent } from './events';
 import { type AlertAdapters, createPass } from './pass';
 import { useAlertStatus } from './status';
+import { takeSystemEvents } from './syncSystemAlarms';
 
 /** A pass waits this long after a change, so that the screen answers first and a burst costs one pass. */
 export const SETTLE_MS = 300;
@@ -27,6 +28,14 @@ function readInputs(): unknown[] {
   const { timeZone } = useClock.getState();
   const others: unknown[] = [settings, lock, alerts.snoozes, alerts.hasAskedPermission, timeZone];
   return others.concat(currentContext(), currentPlans());
+}
+
+/** What the first screen shows cannot wait for the first pass, or its rows would shift under a finger. */
+async function glance({ notifier, systemAlarms, flushStore }: AlertAdapters): Promise<void> {
+  useAlertStatus.setState({ permission: await notifier.permissionState() });
+  if (!systemAlarms) return;
+  useAlertStatus.setState({ alarmPermissions: await systemAlarms.getPermissions() });
+  await takeSystemEvents(systemAlarms, flushStore);
 }
 
 export function createScheduler(adapters: AlertAdapters): Scheduler {
@@ -82,6 +91,8 @@ export function createScheduler(adapters: AlertAdapters): Scheduler {
       settling = setTimeout(refillIfChanged, delay);
     };
 
+    // The first pass meets any failure of this again, and shows it.
+    void Promise.allSettled([glance(adapters)]);
     planned = [];
     noteChange(LAUNCH_DELAY_MS);
     const systemEvents = adapters.systemAlarms?.addListener('onEvents', refillNow);

@@ -3,7 +3,6 @@ import type { Occurrence, Plan } from '@/data/agenda/plan';
 import { type AlertSource, findPlan } from '@/data/alerts/alert';
 import { alertMessages } from '@/data/alerts/messages';
 import { ringTimeOf, systemAlarmsOf } from '@/data/alerts/systemPlan';
-import { flushStore } from '@/data/storage/persistence';
 import { useStore } from '@/data/storage/store';
 import { addDays } from '@/lib/dates/days';
 import { localDay, localPlannedAt, plannedDay, type PlannedAt } from '@/lib/dates/wallClock';
@@ -19,7 +18,7 @@ function ringingAt(source: AlertSource, planId: string, time: PlannedAt): readon
 }
 
 /** Stores each Snooze and Dismiss that the system took while no JavaScript ran. */
-export async function takeSystemEvents(system: SystemAlarms): Promise<void> {
+export async function takeSystemEvents(system: SystemAlarms, flushStore: () => Promise<void>): Promise<void> {
   const events = await system.readEvents();
   if (events.length === 0) return;
   for (const event of events) {
