@@ -45,7 +45,7 @@ export const lockMessages = defineMessages({
       withoutBiometrics: 'Tanımlı yüz veya parmak izi yok. Kilit, varsa cihaz şifresini kullanır.',
       unchanged: 'Kilit ayarı değişmedi.',
       details: 'Bildirimlerde ayrıntıları göster',
-      detailsHint: 'Kapalıyken yalnızca “Hatırlatıcı” veya “İlaç zamanı” yazar.',
+      detailsHint: 'Kapalıyken yalnızca “Hatırlatıcı” veya “İlaç saati” yazar.',
       lockNow: 'Şimdi kilitle',
     },
   },

@@ -1,12 +1,10 @@
 import { useEffect } from 'react';
 
 import { confirm } from '@/components/ui/dialogs';
-import { accessOf } from '@/data/lock/machine';
 import { currentTexts } from '@/data/services/context';
 import { switchLock } from '@/data/services/lock/actions';
-import { useLockSession } from '@/data/services/lock/session';
+import { onAccessChange } from '@/data/services/lock/session';
 import { reportFailure } from '@/data/services/notices';
-import { useStore } from '@/data/storage/store';
 
 import { lockMessages } from './messages';
 
@@ -19,11 +17,8 @@ async function explain(): Promise<void> {
 export function useUnprotectedNotice(): void {
   useEffect(
     () =>
-      useLockSession.subscribe((session, before) => {
-        const wasLocked = accessOf(before, useStore.getState().lock.enabled) === 'locked';
-        if (wasLocked && session.isAdmitted && session.lastResult === 'unprotected') {
-          explain().catch(reportFailure);
-        }
+      onAccessChange((_, before, { lastResult }) => {
+        if (before === 'locked' && lastResult === 'unprotected') explain().catch(reportFailure);
       }),
     [],
   );

@@ -1,4 +1,5 @@
-import { accessOf, launched, shouldPrompt } from '@/data/lock/machine';
+import { type Access, launched, shouldPrompt } from '@/data/lock/machine';
+import { useRinging } from '@/data/services/alerts/ringing';
 import { dismissNotice, reportFailure } from '@/data/services/notices';
 import { useStore } from '@/data/storage/store';
 import { onIncomingLink } from '@/lib/platform/comingAndGoing';
@@ -6,14 +7,25 @@ import { lifecycle } from '@/lib/platform/lifecycle';
 import { privacyScreen } from '@/lib/platform/privacyScreen';
 
 import { promptOwner, withdrawPrompt } from './prompt';
-import { readClocks, send, useLockSession } from './session';
+import { onAccessChange, readClocks, send, useLockSession } from './session';
 
 const restart = (): void => useLockSession.setState(launched(lifecycle.current()), true);
+
+function clearWhenLocked(access: Access): void {
+  if (access !== 'locked') return;
+  dismissNotice();
+  privacyScreen.closeSystemSheets().catch(reportFailure);
+}
+
+function followAlarm(): void {
+  const isRinging = useRinging.getState().queue.length > 0;
+  send({ type: 'alarm', isRinging });
+  if (isRinging) withdrawPrompt();
+}
 
 /** Feeds the machine, and carries out what it decides. */
 export function startLock(): () => void {
   let isShielded = false;
-  let wasLocked = false;
 
   const act = (): void => {
     const session = useLockSession.getState();
@@ -25,24 +37,19 @@ export function startLock(): () => void {
       privacyScreen.setShielded(enabled).catch(reportFailure);
     }
 
-    const isLocked = accessOf(session, enabled) === 'locked';
-    if (isLocked && !wasLocked) {
-      dismissNotice();
-      privacyScreen.closeSystemSheets().catch(reportFailure);
-    }
-    wasLocked = isLocked;
-
     if (shouldPrompt(session, enabled)) void promptOwner('unlock');
   };
 
   restart();
   const stops = [
+    onAccessChange(clearWhenLocked),
     useLockSession.subscribe(act),
     useStore.subscribe(act),
     lifecycle.subscribe((presence) => send({ type: 'presence', presence, at: readClocks() })),
     onIncomingLink(() => send({ type: 'link' })),
+    useRinging.subscribe(followAlarm),
   ];
-  act();
+  followAlarm();
 
   return () => {
     stops.forEach((stop) => stop());

@@ -1,0 +1,34 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+
+import { backupOf, expect, NOW, restore, test } from './support/app';
+
+test('the banner stands between quick add and the tabs, and leads to Premium', async ({ page }) => {
+  await page.goto('/');
+  const [quickAdd, ad, tab] = await Promise.all(
+    ['quick-add-input', 'ad-slot', 'tab-dashboard'].map((id) => page.getByTestId(id).boundingBox()),
+  );
+  expect(ad.y).toBeGreaterThanOrEqual(quickAdd.y + quickAdd.height);
+  expect(tab.y).toBeGreaterThanOrEqual(ad.y + ad.height);
+
+  await page.getByTestId('ad-slot').getByRole('button').click();
+  await expect(page.getByTestId('premium-no-store')).toBeVisible();
+  await expect(page.getByTestId('premium-subscribe')).toHaveCount(0);
+});
+
+test('a backup cannot grant Premium', async ({ page }) => {
+  const settings = { language: 'en', theme: 'dark', notificationsEnabled: true, snoozeMinutes: 10 };
+  await restore(page, backupOf({ settings: [{ ...settings, isPremium: true, premiumCheckedAt: NOW }] }));
+  await page.goto('/');
+  await expect(page.getByTestId('ad-slot')).toBeVisible();
+});
+
+test('the release bundles hold neither the simulated store nor the placeholder ad', () => {
+  for (const folder of ['dist', 'dist-phones'].filter(existsSync)) {
+    const bundles = readdirSync(folder, { recursive: true }).filter((file) => /\.(js|hbc)$/.test(file));
+    const code = bundles.map((file) => readFileSync(`${folder}/${file}`, 'latin1')).join();
+    const found = ['premium-no-store', 'simulatedStore', 'Ad placeholder'].filter((text) =>
+      code.includes(text),
+    );
+    expect(found).toEqual(['premium-no-store']);
+  }
+});

@@ -1,0 +1,86 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { whenLoaded } from '@/data/storage/persistence';
+import { initialState, useStore } from '@/data/storage/store';
+import { freshAccount, simulatedStore } from '@/lib/platform/billing/simulatedBilling';
+import { renderApp } from '@test/renderApp';
+
+import { AD_TIME_LIMIT_MS } from './AdBanner';
+import { simulatedAds } from './simulatedAds';
+
+const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function press(testID) {
+  fireEvent.press(screen.getByTestId(testID));
+  await wait();
+}
+
+async function install(route) {
+  useStore.setState(initialState, true);
+  renderApp(route);
+  await wait();
+}
+
+beforeAll(whenLoaded);
+
+beforeEach(() => Object.assign(simulatedStore, freshAccount));
+
+test('acceptance check 10: a purchase removes the ad, and a restore brings Premium back after a reinstall', async () => {
+  await install('/');
+  expect(screen.getByTestId('ad-slot')).toHaveTextContent('Ad placeholder');
+  await press('tab-settings');
+  expect(screen.getByText('₺49,99 / month')).toBeTruthy();
+  await press('premium-subscribe');
+  expect(screen.getByTestId('premium-active')).toBeTruthy();
+  await press('tab-dashboard');
+  expect(screen.queryByTestId(/^ad-/)).toBeNull();
+  screen.unmount();
+
+  // Out of reach at launch, or the first check would find the subscription before the user could ask.
+  simulatedStore.isOffline = true;
+  await install('/');
+  expect(screen.getByTestId('ad-slot')).toBeTruthy();
+  simulatedStore.isOffline = false;
+  await press('tab-settings');
+  await press('premium-restore');
+  expect(screen.getByTestId('premium-active')).toBeTruthy();
+  await press('tab-dashboard');
+  expect(screen.queryByTestId(/^ad-/)).toBeNull();
+});
+
+test('each way that a purchase can fail is told plainly, and leaves the user free', async () => {
+  await install('/premium');
+  const subscribeWith = (nextPurchase) =>
+    Object.assign(simulatedStore, { nextPurchase }) && press('premium-subscribe');
+
+  NetInfo.refresh.mockResolvedValueOnce({ isConnected: false });
+  await subscribeWith('completed');
+  expect(screen.getByText('No connection')).toBeTruthy();
+
+  await subscribeWith('refused');
+  expect(screen.getByText(/did not accept the purchase/)).toBeTruthy();
+
+  await subscribeWith('cancelled');
+  expect(screen.queryByTestId('premium-outcome')).toBeNull();
+
+  await press('premium-restore');
+  expect(screen.getByText(/has no Premium subscription/)).toBeTruthy();
+
+  await subscribeWith('pending');
+  expect(screen.getByText(/waiting for payment or approval/)).toBeTruthy();
+  expect(useStore.getState().premium.isPremium).toBe(false);
+});
+
+test.each([
+  ['slow', () => new Promise((resolve) => setTimeout(resolve, AD_TIME_LIMIT_MS + 1, () => null))],
+  ['failed', () => Promise.reject(new Error('No fill'))],
+  ['refused', () => Promise.resolve(undefined)],
+])('a %s ad shows nothing, and the request is handed nothing', async (_, reply) => {
+  const request = jest.spyOn(simulatedAds, 'request').mockImplementation(reply);
+  await install('/');
+  await wait(2 * AD_TIME_LIMIT_MS);
+  expect(screen.getByTestId('ad-space')).toBeEmptyElement();
+  expect(request.mock.calls).toEqual([[]]);
+  request.mockRestore();
+});
