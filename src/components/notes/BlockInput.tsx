@@ -34,7 +34,7 @@ export const BlockInput = memo(function BlockInput(props: Props): ReactNode {
   const isItem = marker !== '';
   const ticked = isTicked(marker);
   return (
-    <View style={[styles.block, fillsPage && styles.fill]}>
+    <View style={[styles.block, fillsPage && styles.wholePage]}>
       {isItem && (
         <View style={styles.tick}>
           <CheckMark
@@ -58,7 +58,7 @@ export const BlockInput = memo(function BlockInput(props: Props): ReactNode {
         onKeyPress={(event) => editor.pressKey(index, event.nativeEvent.key) && event.preventDefault()}
         onSelectionChange={(event) => editor.noteSelection(index, event.nativeEvent.selection)}
         onFocus={() => editor.noteFocus(index)}
-        style={[styles.text, ticked && styles.ticked]}
+        style={[styles.text, fillsPage && styles.fill, ticked && styles.ticked]}
         testID={isItem ? 'note-item' : 'note-body'}
       />
     </View>
@@ -72,7 +72,8 @@ const GROWS = { fieldSizing: 'content' } as TextStyle;
 const useStyles = themedStyles(({ colors }) => ({
   page: { ...GROWS, verticalAlign: 'top', outlineWidth: 0, outlineStyle: 'solid' },
   block: { flexDirection: 'row' },
-  fill: { flex: 1 },
+  wholePage: { flexGrow: 1, minHeight: 2 * size.target },
+  fill: { position: 'absolute', width: '100%', height: '100%' },
   tick: { marginRight: -TICK_MARGIN / 2 },
   text: {
     flex: 1,

@@ -26,6 +26,8 @@ import { useCaretInView } from './useCaretInView';
 
 /** A long checklist opens with this many inputs, and draws the others afterwards. */
 const FIRST_BLOCKS = 20;
+/** A longer title is set smaller, to leave room for the text. */
+const SHORT_TITLE = 50;
 
 function LinkedReminders({ id }: { id: string }): ReactNode {
   const { today, locale } = useModuleContext();
@@ -77,22 +79,21 @@ export function NotePage({ id, editor, title, body, isNew }: Props): ReactNode {
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="always"
-        contentContainerStyle={isPlain ? styles.fill : styles.grow}
+        contentContainerStyle={styles.grow}
         {...keepCaretInView}
       >
-        <View ref={content} collapsable={false} style={[styles.content, isPlain ? styles.fill : styles.grow]}>
+        <View ref={content} collapsable={false} style={[styles.content, styles.grow]}>
           <PageInput
             aria-label={t.titleField}
             placeholder={t.titleField}
             value={title}
-            scrollEnabled
             enterKeyHint="next"
             submitBehavior="submit"
             maxFontSizeMultiplier={1.5}
             onChangeText={changeTitle}
             onSubmitEditing={() => editor.moveTo(0)}
             onFocus={() => editor.noteFocus(undefined)}
-            style={styles.title}
+            style={[styles.title, title.length > SHORT_TITLE && styles.longTitle]}
             testID="note-title"
           />
           <FieldError error={isTitleTooLong(title) ? t.longTitle(TITLE_LIMIT) : undefined} announced />
@@ -127,6 +128,7 @@ const useStyles = themedStyles(({ gutter }) => ({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   content: { paddingHorizontal: gutter, paddingTop: space.md },
-  title: { ...typography.heading, flexShrink: 0, maxHeight: 3 * size.target, paddingVertical: space.sm },
+  title: { ...typography.heading, paddingVertical: space.sm },
+  longTitle: typography.subheading,
   rest: { flexGrow: 1, minHeight: size.target },
 }));

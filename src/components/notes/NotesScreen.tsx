@@ -4,6 +4,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useTexts, useToday } from '@/components/hooks/context';
+import { inSlots, useTopRowsFirst } from '@/components/search/resultRows';
 import { NothingFound, SearchField } from '@/components/search/SearchField';
 import { useRecordsInView } from '@/components/search/useRecordsInView';
 import { IconButton } from '@/components/ui/Button';
@@ -34,10 +35,15 @@ export function NotesScreen(): ReactNode {
   const words = wordsOf(query);
   const found = words.length > 0 ? findNotes(notes, words) : undefined;
   const rows = found
-    ? section(t.found(found.length), found, { key: 'found' })
+    ? section(t.found(found.length), inSlots('found', found), { key: 'found' })
     : groupNotes(notes, today).flatMap(([name, group]) =>
-        section(t.groups[name], group, { tone: name === 'pinned' ? 'blue' : undefined }),
+        section(
+          t.groups[name],
+          group.map((note) => ({ key: note.id, hit: note })),
+          { tone: name === 'pinned' ? 'blue' : undefined },
+        ),
       );
+  const shown = useTopRowsFirst(rows, found !== undefined && found.length > 0);
 
   const header = (
     <>
@@ -71,9 +77,9 @@ export function NotesScreen(): ReactNode {
       <CardList
         flush
         firstRows={FIRST_ROWS}
-        rows={rows}
-        keyOf={(note) => note.id}
-        renderRow={(note) => <NoteRow note={note} words={words} />}
+        rows={shown}
+        keyOf={({ key }) => key}
+        renderRow={({ hit }) => <NoteRow note={hit} words={words} />}
         header={header}
         empty={
           found ? (

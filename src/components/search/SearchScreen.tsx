@@ -24,6 +24,7 @@ import { space } from '@/theme/tokens';
 
 import { Highlighted } from './Highlighted';
 import { searchMessages } from './messages';
+import { inSlots, useTopRowsFirst } from './resultRows';
 import { NothingFound, SearchField } from './SearchField';
 import { useRecordsInView } from './useRecordsInView';
 
@@ -53,7 +54,6 @@ function Result({ entry, words }: { entry: SearchEntry; words: Words }): ReactNo
 }
 
 export function SearchScreen(): ReactNode {
-  const layout = useLayout();
   const t = useTexts(searchMessages);
   const common = useTexts(commonMessages);
   const context = useModuleContext();
@@ -78,25 +78,29 @@ export function SearchScreen(): ReactNode {
         testID={`search-all-${module.name}`}
       />
     );
-    return section(title, entries, { action });
+    return section(title, inSlots(module.name, entries), { action });
   });
+  const shown = useTopRowsFirst(rows, rows.length > 0);
 
   return (
     <Screen>
-      <View style={[layout.column, styles.top]}>
-        <Header title={common.search} />
-        <SearchField
-          label={t.placeholder}
-          value={query}
-          onChangeText={search}
-          autoFocus
-          testID="search-input"
-        />
-      </View>
       <CardList
-        rows={rows}
-        keyOf={(entry) => `${entry.glyph}:${entry.id}`}
-        renderRow={(entry) => <Result entry={entry} words={words} />}
+        rows={shown}
+        header={
+          <>
+            {' '}
+            <Header title={common.search} />
+            <SearchField
+              label={t.placeholder}
+              value={query}
+              onChangeText={search}
+              autoFocus
+              testID="search-input"
+            />
+          </>
+        }
+        keyOf={({ key }) => key}
+        renderRow={({ hit }) => <Result entry={hit} words={words} />}
         empty={
           words.length > 0 ? (
             <NothingFound />
@@ -110,6 +114,5 @@ export function SearchScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  top: { gap: space.sm, paddingTop: space.md },
   result: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
 });

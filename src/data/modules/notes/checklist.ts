@@ -14,7 +14,7 @@ export interface Block {
   start: number;
 }
 
-export interface Progress {
+interface Progress {
   done: number;
   total: number;
 }
