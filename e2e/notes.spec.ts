@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { note } from '../test/notes';
 import { backupOf, expect, restore, save, test } from './support/app';
+import { leaveFor, turnLockOn } from './support/lock';
 
 const row = (page: Page, text: string) => page.getByTestId('note-row').filter({ hasText: text });
 const values = (page: Page, testId: string) => () =>
@@ -144,6 +145,44 @@ test('select-all and a slip is reverted', async ({ page }) => {
   await expect(page.getByTestId('note-body')).toHaveValue('Years of work');
   await leaveNote(page);
   await expect(row(page, 'Recipe')).toContainText('Fri 1 Jan');
+});
+
+test('a note that was emptied goes to the trash whole, also by the browser’s Back', async ({ page }) => {
+  await listOf(page, [note('a', { title: '', body: 'Years of work' })]);
+  await row(page, 'Years of work').click();
+  await page.getByTestId('note-body').clear();
+  await page.goBack();
+  await expect(page.getByTestId('note-row')).toHaveCount(0);
+  await page.getByTestId('notes-trash').click();
+  await expect(page.getByTestId('trash-row')).toContainText('Years of work');
+});
+
+test('the lock keeps a new note, text past the limit, and the point to revert to', async ({ page }) => {
+  const long = `${'word '.repeat(4000)}end`;
+  const lockAndUnlock = async () => {
+    await sensor.accepts(false);
+    await leaveFor(page, 61);
+    await expect(page.getByTestId('lock-unlock')).toHaveText('Try again');
+    await sensor.accepts(true);
+    await page.getByTestId('lock-unlock').click();
+  };
+  const sensor = await turnLockOn(page);
+  await page.getByTestId('tab-modules').click();
+  await page.getByTestId('module-notes').click();
+  await page.getByTestId('add').click();
+  await page.getByTestId('note-body').fill('Dia');
+  await lockAndUnlock();
+  await expect(page.getByTestId('note-body')).toHaveValue('Dia');
+  await page.getByTestId('note-body').fill('Diary');
+  await leaveNote(page);
+
+  await row(page, 'Diary').click();
+  await page.getByTestId('note-body').fill(long);
+  await lockAndUnlock();
+  await expect(page.getByTestId('note-body')).toHaveValue(long);
+  await page.getByTestId('note-revert').click();
+  await leaveNote(page);
+  await expect(page.getByTestId('note-row')).toHaveText([/^Diary/]);
 });
 
 test('a counter appears near the limit, and a longer paste goes on in a second note', async ({ page }) => {

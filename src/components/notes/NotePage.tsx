@@ -8,6 +8,7 @@ import { Slab } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { glyphs } from '@/components/ui/glyphs';
 import { blocksOf } from '@/data/modules/notes/checklist';
+import { typeIntoTitle } from '@/data/modules/notes/edits';
 import { isTitleTooLong, type NoteText } from '@/data/modules/notes/text';
 import { writeNote } from '@/data/modules/notes/writing';
 import { reminderEditor } from '@/data/modules/reminders/plans';
@@ -71,7 +72,7 @@ export function NotePage({ id, editor, title, body, isNew }: Props): ReactNode {
   const changeTitle = (typed: string): void => {
     const isEnter = typed.replace('\n', '') === title;
     if (isEnter) editor.moveTo(0);
-    else writeNote(id, { title: typed.replace(/\s*\n\s*/g, ' ') });
+    else writeNote(id, typeIntoTitle(body, typed));
   };
 
   return (

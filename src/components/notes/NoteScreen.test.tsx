@@ -11,7 +11,7 @@ jest.mock('@/lib/platform/caret');
 const bodies = () => useStore.getState().notes.map(({ body }) => body);
 const lastItem = () => screen.getAllByTestId('note-item').at(-1)!;
 
-test('on a phone, Return and Backspace shape a checklist, which is shared and listed', async () => {
+test('on a phone, Return and Backspace shape a checklist, which is shared, listed and swiped', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   renderApp('/notes');
   fireEvent.press(await screen.findByTestId('empty-add'));
@@ -30,4 +30,9 @@ test('on a phone, Return and Backspace shape a checklist, which is shared and li
 
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   expect(await screen.findByTestId('note-row')).toHaveTextContent(/^milk.*1\/1$/);
+
+  fireEvent(screen.getByTestId('note-row'), 'swipeableWillOpen', 'right');
+  expect(screen.getByText('PINNED')).toBeTruthy();
+  fireEvent(screen.getByTestId('note-row'), 'swipeableWillOpen', 'left');
+  expect(screen.getByText('Moved to the trash: milk')).toBeTruthy();
 });

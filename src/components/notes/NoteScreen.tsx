@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation, useRoute } from 'expo-router';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import FileX from 'lucide-react-native/icons/file-x';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
@@ -120,10 +120,21 @@ function Status({ body, updatedAt }: { body: string; updatedAt?: string }): Reac
   );
 }
 
+/** The lock unmounts the screen too, but leaves its route. `beforeRemove` would miss a browser's Back. */
+function useCloseOnLeaving(id: string): void {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  useEffect(
+    () => () => {
+      if (!navigation.getState()?.routes.some((route) => route.key === key)) closeNote(id);
+    },
+    [navigation, key, id],
+  );
+}
+
 function Editor({ id, isNew }: { id: string; isNew: boolean }): ReactNode {
   const layout = useLayout();
   const t = useTexts(notesMessages);
-  const navigation = useNavigation();
   const note = useStore((state) => findRecord(state, 'notes', id));
   const draft = draftFor(
     note,
@@ -134,8 +145,7 @@ function Editor({ id, isNew }: { id: string; isNew: boolean }): ReactNode {
   const isStored = note !== undefined;
   const continuations = draft.continuationIds.length;
 
-  // Leaving closes the note. Unmounting must not, since the lock unmounts it too.
-  useEffect(() => navigation.addListener('beforeRemove', () => closeNote(id)), [navigation, id]);
+  useCloseOnLeaving(id);
   // With its id in the route, a new note is found again after the lock or a reload.
   useEffect(() => {
     if (isNew && isStored) router.setParams({ id });

@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 
 import { blocksOf, progressOf } from './checklist';
-import { appendItem, type Edit, eraseBefore, locate, toggleChecklist, toggleTick, typeInto } from './edits';
+import {
+  appendItem,
+  type Edit,
+  eraseBefore,
+  locate,
+  toggleChecklist,
+  toggleTick,
+  typeInto,
+  typeIntoTitle,
+} from './edits';
 
 // In these bodies, | is the caret.
 
@@ -56,6 +65,11 @@ test('the checklist button turns lines into items and back', () => {
   expect(shown(toggleChecklist('\nend', 0, 0))).toBe('- [ ] |\nend');
   expect(shown(toggleChecklist('- [x] milk', 6, 6))).toBe('|milk');
   expect(shown(appendItem('top'))).toBe('top\n- [ ] |');
+});
+
+test('lines pasted into the title go on in the body', () => {
+  expect(typeIntoTitle('end', 'Soup\r\n\r\na\r\nb')).toEqual({ title: 'Soup', body: 'a\nb\nend' });
+  expect(typeIntoTitle('\nend', 'Soup ')).toEqual({ title: 'Soup ', body: '\nend' });
 });
 
 test('progress leaves out empty items', () => {

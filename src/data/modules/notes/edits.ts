@@ -1,6 +1,7 @@
 import { changedStretch } from '@/lib/changes';
 
 import { type Block, isTicked, markerOf, OPEN_MARKER, withoutMarkers, withTick } from './checklist';
+import type { NoteText } from './text';
 
 // What each key and button does to a note's body.
 
@@ -59,6 +60,13 @@ export function typeInto(body: string, block: Block, typed: string): Edit {
   if (block.marker) return typeIntoItem(body, block, text);
   const gainedItems = withoutMarkers(text) !== text;
   return replaceBlock(body, block, text, gainedItems ? tailAfterChange(block.text, text) : undefined);
+}
+
+/** Of several lines pasted into the title, the first stays there and the others lead the body. */
+export function typeIntoTitle(body: string, typed: string): NoteText {
+  const [title = '', ...others] = withPlainLineEnds(typed).split('\n');
+  const lead = others.join('\n').trim();
+  return { title, body: lead && body ? `${lead}\n${body}` : lead || body };
 }
 
 /** Backspace before the block's first letter: an item becomes plain text, and plain text joins the line above. */
