@@ -6,8 +6,10 @@ import { modules } from '@/data/registry';
 import { currentSource } from '@/data/services/alerts/record';
 import { refreshClock } from '@/data/services/clock';
 import { currentContext, currentPlans } from '@/data/services/context';
-import { initialState, type State, useStore } from '@/data/storage/store';
+import { type State, useStore } from '@/data/storage/store';
 import { localPlannedAt } from '@/lib/dates/wallClock';
+
+import { startWith } from './storeFixture';
 
 // What a module's records come to, read from the real store as the screens and the scheduler read it.
 
@@ -19,7 +21,7 @@ export function setClock(at: string) {
 
 export function openOrganizer(at: string, records: Partial<State>) {
   setClock(at);
-  useStore.setState({ ...initialState, ...records }, true);
+  startWith(records);
 }
 
 export const stored = () => useStore.getState();

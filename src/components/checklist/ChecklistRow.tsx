@@ -64,6 +64,6 @@ const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   target: { flex: 1, gap: space.md, paddingVertical: space.sm },
   ring: { borderWidth: 1.5, borderColor: colors.textThird },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   detail: { maxWidth: '35%', textAlign: 'right' },
 }));

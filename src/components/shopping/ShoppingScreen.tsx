@@ -6,7 +6,7 @@ import { glyphs } from '@/components/ui/glyphs';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
 import { shoppingModule } from '@/data/modules/shopping';
-import { itemsOf } from '@/data/modules/shopping/items';
+import { countItems } from '@/data/modules/shopping/items';
 import { listEditor, listPage } from '@/data/modules/shopping/links';
 import { shoppingMessages } from '@/data/modules/shopping/messages';
 import type { ShoppingList } from '@/data/modules/shopping/schema';
@@ -14,12 +14,13 @@ import { useStore } from '@/data/storage/store';
 
 function ListRow({ list: { id, name } }: { list: ShoppingList }): ReactNode {
   const t = useTexts(shoppingMessages);
-  const { open, checked } = useStore((state) => itemsOf(state.shoppingItems, id));
+  const items = useStore((state) => state.shoppingItems);
+  const { open, checked } = countItems(items, id);
   return (
     <Row
       icon={glyphs.shopping}
       title={name}
-      caption={open.length + checked.length > 0 ? t.progress(open.length, checked.length) : t.noItems}
+      caption={open + checked > 0 ? t.progress(open, checked) : t.noItems}
       onPress={() => router.push(listPage(id))}
       testID="shopping-list-row"
     />

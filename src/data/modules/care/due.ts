@@ -1,7 +1,7 @@
 import { outcomesOf } from '@/data/agenda/completions';
 import { agendaMessages } from '@/data/agenda/messages';
 import { overdueItems } from '@/data/agenda/missed';
-import { nextOpen } from '@/data/agenda/occurrences';
+import { nextOpen, openOn } from '@/data/agenda/occurrences';
 import type { Plan } from '@/data/agenda/plan';
 import type { ModuleContext } from '@/data/module';
 import { type Day, LAST_DAY } from '@/lib/dates/days';
@@ -19,7 +19,10 @@ export interface DueTask {
   isOverdue: boolean;
 }
 
-export function dueDayOf(plan: Plan, today: Day): Day {
+export const isDue = (plan: Plan, today: Day): boolean =>
+  openOn(plan, today) !== undefined || overdueItems(plan, today).length > 0;
+
+function dueDayOf(plan: Plan, today: Day): Day {
   return (overdueItems(plan, today)[0] ?? nextOpen(plan, today))?.dueDay ?? LAST_DAY;
 }
 

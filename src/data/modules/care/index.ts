@@ -1,7 +1,7 @@
 import { defineCollection, defineModule } from '@/data/module';
 import { caption } from '@/lib/i18n/messages';
 
-import { dueDayOf } from './due';
+import { isDue } from './due';
 import { subjectPage } from './links';
 import { careMessages } from './messages';
 import { careSubjectSchema, careTaskSchema } from './schema';
@@ -30,7 +30,7 @@ export const careModule = defineModule({
     { label: careTaskLabel, glyph: 'plant', href: '/pets-plants/task-edit' },
   ],
   tile(data, { today, locale: { language } }) {
-    const due = carePlans(data, language).filter((plan) => dueDayOf(plan, today) <= today);
+    const due = carePlans(data, language).filter((plan) => isDue(plan, today));
     return { figure: String(due.length), caption: careMessages[language].tasksDue(due.length) };
   },
   plans: (data, { locale }) => carePlans(data, locale.language),

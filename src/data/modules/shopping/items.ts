@@ -6,9 +6,7 @@ import type { ShoppingItem } from './schema';
 
 const NO_ITEMS: readonly ShoppingItem[] = [];
 
-export const itemsByList = memoLast((items: readonly ShoppingItem[]) =>
-  groupBy(items, (item) => item.listId),
-);
+const itemsByList = memoLast((items: readonly ShoppingItem[]) => groupBy(items, (item) => item.listId));
 
 const arranged = memoEach((items: readonly ShoppingItem[]) => {
   const [checked, open] = partition([...items].sort(ascending(({ order }) => order)), (item) => item.checked);
@@ -21,3 +19,13 @@ export const itemsOf = (
   listId: string,
 ): Record<'open' | 'checked', readonly ShoppingItem[]> =>
   arranged(itemsByList(items).get(listId) ?? NO_ITEMS);
+
+/** Counting needs no sorting, which would slow the screen that shows every list. */
+export function countItems(
+  items: readonly ShoppingItem[],
+  listId: string,
+): Record<'open' | 'checked', number> {
+  const own = itemsByList(items).get(listId) ?? NO_ITEMS;
+  const checked = own.filter((item) => item.checked).length;
+  return { open: own.length - checked, checked };
+}
