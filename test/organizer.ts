@@ -30,11 +30,10 @@ export const dashboard = () => todayAgenda(currentPlans(), currentContext().toda
 
 export const calendarDay = (day: string) => occurrencesOn(currentPlans(), day);
 
-export const nextAlerts = (count = 60) =>
-  nearestAlerts(currentSource(), { after: Date.now(), count, accepts: () => true });
-
-export const nextAlertTimes = (count?: number) =>
-  nextAlerts(count).map(({ at }) => localPlannedAt(new Date(at)));
+export function nextAlertTimes(count = 60) {
+  const alerts = nearestAlerts(currentSource(), { after: Date.now(), count, accepts: () => true });
+  return alerts.map(({ at }) => localPlannedAt(new Date(at)));
+}
 
 export const tileOf = (name: string) =>
   moduleTile(

@@ -42,7 +42,7 @@ export function EntryField({ text, quantity, onAdd }: Props): ReactNode {
       <View style={styles.well}>
         <Input
           {...staysOpen}
-          {...{ ref: textInput }}
+          ref={textInput}
           aria-label={t.addItem}
           placeholder={t.addItem}
           value={text.value ?? ''}
