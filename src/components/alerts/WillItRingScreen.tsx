@@ -86,7 +86,8 @@ function Schedule(): ReactNode {
   const t = useTexts(alertScreenMessages);
   const { tryAgain } = useTexts(commonMessages);
   const { today, locale } = useModuleContext();
-  const { notificationCount, systemAlarmCount, scheduledUntil, failure } = useAlertStatus((status) => status);
+  const status = useAlertStatus((latest) => latest);
+  const { permission, notificationCount, systemAlarmCount, scheduledUntil, failure } = status;
   const counts = caption(
     notificationCount > 0 && t.notificationCount(notificationCount),
     systemAlarmCount > 0 && t.alarmCount(systemAlarmCount),
@@ -96,7 +97,7 @@ function Schedule(): ReactNode {
       <MasterSwitch />
       <View testID="alerts-scheduled">
         <AppText variant="strong">{counts || t.nothingScheduled}</AppText>
-        {notificationCount > 0 && failure === undefined && (
+        {permission === 'granted' && notificationCount > 0 && failure === undefined && (
           <AppText tone="textSecond">
             {scheduledUntil ? t.scheduledUntil(formatInstant(scheduledUntil, today, locale)) : t.allScheduled}
           </AppText>

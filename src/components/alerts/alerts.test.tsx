@@ -13,7 +13,7 @@ import { reminder } from '@test/records';
 import { renderApp } from '@test/renderApp';
 
 jest.mock('@modules/system-alarms', () => ({
-  systemAlarms: require('@test/doubles/memorySystemAlarms').createMemorySystemAlarms(),
+  systemAlarms: jest.requireActual('@test/doubles/memorySystemAlarms').createMemorySystemAlarms(),
 }));
 
 const onAndroid = Platform.OS === 'android' ? test : () => undefined;
@@ -56,23 +56,30 @@ test('acceptance check 11: with permission refused, a reminder is saved and the 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
-onAndroid('field report 8: without exact alarms it warns, and reschedules once they are granted', async () => {
-  systemAlarms.permissions = { exactAlarms: 'denied' };
-  await saveNew('alarm');
-  expect(screen.getByText(/may ring late/)).toBeTruthy();
-  expect([phone.requests.size, systemAlarms.held.length]).toEqual([1, 0]);
-  await press(screen.getByText('Open settings'));
-  expect(systemAlarms.requested).toEqual(['exactAlarms']);
+onAndroid(
+  'field report 8: without exact alarms it warns, and reschedules once they are granted',
+  async () => {
+    systemAlarms.permissions = { exactAlarms: 'denied' };
+    await saveNew('alarm');
+    expect(screen.getByText(/may ring late/)).toBeTruthy();
+    expect([phone.requests.size, systemAlarms.held.length]).toEqual([1, 0]);
+    await press(screen.getByText('Open settings'));
+    expect(systemAlarms.requested).toEqual(['exactAlarms']);
 
-  await act(async () => useStore.setState(({ reminders }) => ({ reminders: [...reminders, reminder({ startAt: inMinutes(90) })] })));
-  await pass();
-  phone.scheduleCalls = 0;
-  systemAlarms.permissions = { exactAlarms: 'granted' };
-  await pass();
-  expect(screen.queryByTestId('alerts-banner')).toBeNull();
-  // The system takes the alarm, and the reminder is set again so that it is exact.
-  expect([phone.requests.size, phone.scheduleCalls, systemAlarms.held.length]).toEqual([1, 1, 1]);
-});
+    await act(async () =>
+      useStore.setState(({ reminders }) => ({
+        reminders: [...reminders, reminder({ startAt: inMinutes(90) })],
+      })),
+    );
+    await pass();
+    phone.scheduleCalls = 0;
+    systemAlarms.permissions = { exactAlarms: 'granted' };
+    await pass();
+    expect(screen.queryByTestId('alerts-banner')).toBeNull();
+    // The system takes the alarm, and the reminder is set again so that it is exact.
+    expect([phone.requests.size, phone.scheduleCalls, systemAlarms.held.length]).toEqual([1, 1, 1]);
+  },
+);
 
 onIos('the alarm permission is asked for at the first alarm, not at the first reminder', async () => {
   systemAlarms.permissions = { alarmKit: 'undetermined' };
@@ -105,7 +112,9 @@ test('an alarm rings over the lock, shows only its title and time, and leads now
   jest.setSystemTime(Date.now() + 61 * 60_000);
   await act(() => phone.deliverDue({ isOpen: true }));
 
-  expect(screen.getByTestId('alarm-ringing')).toHaveTextContent(`${alarm.startAt.slice(11)}Wake upSnooze 10 minDismiss`);
+  expect(screen.getByTestId('alarm-ringing')).toHaveTextContent(
+    `${alarm.startAt.slice(11)}Wake upSnooze 10 minDismiss`,
+  );
   expect(players.at(-1)).toMatchObject({ loop: true, playing: true });
   expect(vibrate).toHaveBeenCalledWith(expect.anything(), true);
   expect(closeKeyboard).toHaveBeenCalled();

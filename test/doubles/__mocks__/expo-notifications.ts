@@ -20,8 +20,6 @@ const freshState = () => ({
   scheduleCalls: 0,
   requests: new Map(),
   tray: new Map(),
-  channels: new Map(),
-  categories: new Map(),
   lastResponse: null,
   handler: undefined,
 });
@@ -31,6 +29,9 @@ const responded = new Set<Function>();
 
 export const phone = {
   ...freshState(),
+  // These outlive a reset, as they outlive the app's process.
+  channels: new Map(),
+  categories: new Map(),
   reset: () => void Object.assign(phone, freshState()),
 
   /** Android removes the alarms, and the package's own list goes on naming them. */

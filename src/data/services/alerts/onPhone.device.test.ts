@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- each new process loads the app's modules afresh */
 import { Platform } from 'react-native';
 
 import { reminder } from '@test/records';
