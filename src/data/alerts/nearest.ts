@@ -16,9 +16,6 @@ import {
 /** Occurrences at the start of a window may have alerted already, or be snoozed. */
 const SPARE_OCCURRENCES = 5;
 
-/** The bound is tightened after this many new finds. */
-const BATCH = 8;
-
 /** No clock change is longer. */
 const CLOCK_CHANGE_MS = 3 * HOUR_MS;
 
@@ -88,7 +85,7 @@ export function nearestAlerts(source: AlertSource, { after, count, accepts }: Wa
       const alert = leadAlert(occurrence, lead, untimedAlertTime);
       if (!isSnoozedOver(alert, snoozes)) offer(alert);
     }
-    if (found.length >= (end ? count + BATCH : count)) keepNearest();
+    if (found.length >= (end ? 2 * count : count)) keepNearest();
   };
 
   for (const snooze of snoozes) {
