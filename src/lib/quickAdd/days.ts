@@ -1,0 +1,72 @@
+import {
+  addDays,
+  addMonths,
+  type Day,
+  dateOf,
+  dayNumberOf,
+  firstDayOf,
+  LAST_DAY,
+  laterDay,
+  monthOf,
+  toDay,
+  type Weekday,
+  weekdayOf,
+  weekFrom,
+  WEEKDAYS,
+  yearOf,
+} from '@/lib/dates/days';
+import type { RepeatRule } from '@/lib/recurrence/rule';
+import { nextSeriesDay, seriesDays } from '@/lib/recurrence/series';
+
+import type { Meaning, Unit } from './meaning';
+
+export const LAST_DATE = 31;
+
+/** Enough tries to reach a month with a 31st, or a year with a 29 February. */
+const TRIES = 9;
+
+export function firstDayOfRule(repeat: RepeatRule, from: Day, start: Day = from): Day {
+  return nextSeriesDay({ start, repeat }, from) ?? LAST_DAY;
+}
+
+export function weekdaysOf({ weekdays, through }: Meaning): Weekday[] | undefined {
+  if (!weekdays) return undefined;
+  const week = weekFrom(weekdays.at(-1) ?? 1);
+  const range = through ? week.slice(0, week.indexOf(through) + 1) : [];
+  return WEEKDAYS.filter((day) => weekdays.includes(day) || range.includes(day));
+}
+
+export function addUnits(day: Day, count: number, unit: Unit): Day {
+  if (unit === 'day' || unit === 'week') return addDays(day, unit === 'day' ? count : 7 * count);
+  const month = addMonths(monthOf(day), unit === 'month' ? count : 12 * count);
+  return firstDayOfRule({ freq: 'monthly', monthDay: dateOf(day) }, firstDayOf(month));
+}
+
+/** The first day of the week, month or year that holds the day. */
+function startOfUnit(day: Day, unit: Unit): Day {
+  if (unit === 'week') return addDays(day, 1 - weekdayOf(day));
+  if (unit === 'month') return firstDayOf(monthOf(day));
+  return unit === 'year' ? `${yearOf(day)}-01-01` : day;
+}
+
+function nextDate({ date, monthEnd, month }: Meaning, from: Day): Day {
+  const monthDay = monthEnd ? LAST_DATE : (date ?? 1);
+  const start = month ? toDay(dayNumberOf(yearOf(from), month, 1)) : from;
+  const repeat: RepeatRule = { freq: month ? 'yearly' : 'monthly', monthDay };
+  const days = seriesDays({ start, repeat }, from, LAST_DAY, TRIES);
+  return days.find((day) => monthEnd || dateOf(day) === monthDay) ?? LAST_DAY;
+}
+
+/** The day meant. "Next week" counts from `today`; "Friday" is the first one on or after `from`. */
+export function dayOf(meaning: Meaning, today: Day, from: Day = today): Day {
+  const { count = 1, unit, date, monthEnd, month, year, monthWeek, weeksLater } = meaning;
+  if (weeksLater) return addUnits(dayOf({ ...meaning, weeksLater: 0 }, today, from), weeksLater, 'week');
+  const weekdays = weekdaysOf(meaning);
+  const namesDate = (date ?? monthEnd ?? month) !== undefined;
+  const ahead = unit && addUnits(today, count, unit);
+  if (!namesDate && !weekdays) return ahead ?? today;
+
+  const earliest = ahead ? laterDay(today, startOfUnit(ahead, unit)) : from;
+  if (namesDate) return nextDate(meaning, year ? `${year}-01-01` : earliest);
+  return firstDayOfRule({ freq: monthWeek ? 'monthly' : 'weekly', weekdays, monthWeek }, earliest);
+}

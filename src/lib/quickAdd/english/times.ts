@@ -1,0 +1,71 @@
+import { anyOf, type Rule } from '../meaning';
+
+export const times = {
+  wait: {
+    'a|an hour': { hours: 1 },
+    'a minute': { minutes: 1 },
+    'a? half an|a? hour': { minutes: 30 },
+    'a? quarter of? an hour': { minutes: 15 },
+    'a|an|one hour and a half': { minutes: 90 },
+    '<number:hours> and a half hours': { minutes: 30 },
+    'a? couple of? hours': { hours: 2 },
+    'a? couple of? minutes|mins': { minutes: 2 },
+    '<digits:hours> h <digits:minutes>': {},
+    'about|around <wait>': {},
+  },
+  half: { am: { half: 'am' }, 'a m': { half: 'am' }, pm: { half: 'pm' }, 'p m': { half: 'pm' } },
+  spokenTime: {
+    'half past <hour>': { minute: 30 },
+    'a? quarter past|after <hour>': { minute: 15 },
+    'a? quarter to <hour>': { minutesTo: 15 },
+    '<number:minute> <minuteWord>? past <hour>': {},
+    '<hour> o clock': {},
+    '<hour> oclock': {},
+  },
+  /** An hour that needs "at" or "pm" to be one. */
+  vagueTime: {
+    ...anyOf(
+      '<hour>|<dial>|<roundTime>',
+      '<numberWord:hour> <numberWord:minute>',
+      '<numberWord:minutesTo> to <hour>',
+    ),
+    'half <hour>': { minute: 30 },
+  },
+  sureTime: {
+    ...anyOf(
+      '<vagueTime>|<spokenTime>|<packedTime> <half>',
+      '<spokenTime>',
+      '<vagueTime> in the <part>',
+      '<colonTime> h|hrs',
+      '<hour>|<dial> -? ish',
+    ),
+    '<vagueTime> at night': { part: 'night' },
+    '12? noon|midday': { part: 'noon' },
+    '12? midnight': { part: 'midnight' },
+  },
+  at: anyOf('at|@ about|around?', 'by|around|before|after'),
+  time: {
+    ...anyOf(
+      '<at>? <sureTime> sharp?',
+      'at|@ about|around? <vagueTime> sharp?',
+      '<at> <dial>',
+      'in the <part>',
+    ),
+    'by|around <hour>': { needs: 'closing' },
+    'for <hour>|<dottedTime>': { needs: 'requested' },
+    'for <sureTime>|<colonTime>': { needs: 'beside' },
+    'at night': { part: 'night' },
+    'at? lunchtime': { part: 'noon' },
+    'at lunch time?': { part: 'noon' },
+    'at bedtime': { part: 'night' },
+    'first thing': { part: 'morning', needs: 'beside' },
+    'early|late <part>': { needs: 'after' },
+    am: { part: 'morning', needs: 'enclosed' },
+    pm: { part: 'afternoon', needs: 'enclosed' },
+    '<part>': { needs: 'after' },
+    '<partPlural>': { needs: 'after' },
+    'from? <sureTime>|<colonTime> -|to|until|till <sureTime:value>|<colonTime:value>': { keeps: 'all' },
+    'from|at? <vagueTime> -|to <vagueTime:value> <half:value>': { keeps: 'all' },
+    'from <digitHour> -|to|until|till <digitHour:value>': { keeps: 'all', needs: 'beside' },
+  },
+} satisfies Record<string, Rule>;

@@ -1,0 +1,62 @@
+import { LAST_WEEK } from '@/lib/recurrence/rule';
+
+import { anyOf, counted, type Rule, weekday } from '../meaning';
+
+export const words = {
+  ones: counted('one two three four five six seven eight nine'),
+  tens: counted('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10),
+  numberWord: counted('ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 10),
+  firstNine: counted('first second third fourth fifth sixth seventh eighth ninth'),
+  ordinal: {
+    ...anyOf('<digits> st|nd|rd|th', '<firstNine>', '<tens> -? <firstNine>'),
+    ...counted(
+      'tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth',
+      10,
+    ),
+    thirtieth: { value: 30 },
+  },
+  monthWeek: { '<ordinal:monthWeek>': {}, 'last|final': { monthWeek: LAST_WEEK } },
+  weekday: {
+    monday: weekday(1),
+    'tuesday|tue|tues': weekday(2),
+    'wednesday|weds|wensday|wednsday': weekday(3),
+    'thursday|thu|thur|thurs': weekday(4),
+    'friday|fri': weekday(5),
+    saturday: weekday(6),
+    sunday: weekday(7),
+    mon: weekday(1, 'closing'),
+    wed: weekday(3, 'closing'),
+    sat: weekday(6, 'beside'),
+    sun: weekday(7, 'beside'),
+  },
+  weekdayPlural: Object.fromEntries(
+    'mondays tuesdays wednesdays thursdays fridays saturdays sundays'
+      .split(' ')
+      .map((name, i) => [name, weekday(i + 1)]),
+  ),
+  monthName: counted(
+    'january|jan february|feb march|mar april|apr may june|jun july|jul august|aug september|sep|sept october|oct november|nov december|dec',
+  ),
+  unit: {
+    'day|days': { unit: 'day' },
+    'week|weeks|wk|wks': { unit: 'week' },
+    'month|months|mo|mos': { unit: 'month' },
+    'year|years|yr|yrs': { unit: 'year' },
+  },
+  minuteWord: anyOf('minute|minutes|min|mins|m'),
+  hourWord: anyOf('hour|hours|hr|hrs|h'),
+  part: {
+    morning: { part: 'morning' },
+    afternoon: { part: 'afternoon' },
+    'evening|eve': { part: 'evening' },
+    night: { part: 'night' },
+  },
+  partPlural: {
+    mornings: { part: 'morning' },
+    afternoons: { part: 'afternoon' },
+    evenings: { part: 'evening' },
+    nights: { part: 'night' },
+  },
+  and: anyOf('and'),
+  every: anyOf('every|each'),
+} satisfies Record<string, Rule>;

@@ -1,0 +1,59 @@
+import type { Meaning } from './meaning';
+
+type Reader = (fields: string[], monthFirst: boolean) => Meaning | undefined;
+
+function clock([hour = '', minute]: string[]): Meaning {
+  return {
+    hour: Number(hour),
+    ...(minute && { minute: Number(minute) }),
+    ...(hour.startsWith('0') && { half: 'given' }),
+  };
+}
+
+function date([first, second, year]: string[], monthFirst: boolean): Meaning {
+  const [a, b] = [Number(first), Number(second)];
+  const swapped = b > 12 || (monthFirst && a <= 12);
+  return {
+    date: swapped ? b : a,
+    month: swapped ? a : b,
+    ...(year && { year: Number(year.padStart(4, '20')) }),
+  };
+}
+
+const dayFirst: Reader = (fields) => (Number(fields[1]) <= 12 ? date(fields, false) : undefined);
+
+/** The rules for what is written in digits. One spelling can fit several. */
+export const NUMERALS: [rule: string, shape: RegExp, read: Reader][] = [
+  ['amount', /^[\d.,/]+$/, () => ({})],
+  ['digits', /^(\d{1,3})$/, ([digits]) => ({ value: Number(digits) })],
+  ['decimal', /^(\d\d?)[.,](5|25|75)$/, (fields) => ({ value: Number(fields.join('.')) })],
+  ['year', /^((?:19|20)\d\d)$/, ([year]) => ({ year: Number(year) })],
+  ['digitHour', /^(\d\d?)$/, clock],
+  // Doses and portions are smaller: "sabah 2 tablet".
+  ['likelyHour', /^([5-9]|[12]\d)$/, clock],
+  ['colonTime', /^(\d\d?):(\d\d)(?::00)?$/, clock],
+  ['dottedTime', /^(\d\d?)\.(\d\d)$/, clock],
+  ['packedTime', /^(\d\d?)([0-5][05])$/, clock],
+  // Unlike 12.50 and 3.30, these are seldom prices.
+  ['roundTime', /^(0\d|[7-9]|[12]\d)\.(00|15|30|45)$/, clock],
+  ['roundTime', /^(0\d)([03]0|[14]5)$/, clock],
+  ['fullDate', /^(\d{4})[-./](\d\d?)[-./](\d\d?)$/, (fields) => dayFirst(fields.reverse(), false)],
+  ['fullDate', /^(\d\d?)\.(\d\d?)\.(\d{4})$/, dayFirst],
+  ['fullDate', /^(\d\d?)\.(\d\d)\.(\d\d)$/, dayFirst],
+  ['fullDate', /^(\d\d?)[-/](\d\d?)[-/](\d{4}|\d\d)$/, date],
+  // Unlike 3/4, 24/7 and 14.10, these are seldom fractions or times.
+  ['shortDate', /^(\d\d)\/(\d\d)$/, date],
+  ['shortDate', /^(\d\d)\.(0[1-46-9]|1[12])$/, dayFirst],
+  ['shortDate', /^(2[4-9]|3[01])\.(05|10)$/, dayFirst],
+  ['looseDate', /^(?!24\/7$|7\/24$)(\d\d?)\/(\d\d?)$/, date],
+];
+
+export function readNumeral(piece: string, monthFirst: boolean): [rule: string, meaning: Meaning][] {
+  const readings: [string, Meaning][] = [];
+  for (const [rule, shape, read] of NUMERALS) {
+    const match = shape.exec(piece);
+    const meaning = match && read(match.slice(1), monthFirst);
+    if (meaning) readings.push([rule, meaning]);
+  }
+  return readings;
+}

@@ -1,0 +1,44 @@
+import type { Grammar } from './grammar';
+import type { Word } from './words';
+
+/** A stem, a suffix, a number or a sign. */
+export interface Token {
+  text: string;
+  /** The index of its word. */
+  word: number;
+  /** A whole word, which a vocabulary may know by its shape. */
+  whole?: string;
+}
+
+export const isNumeral = (piece: string): boolean => piece[0] !== undefined && piece >= '0' && piece < ':';
+
+/** "da" in "9 da" is a suffix typed apart. */
+const LOOSE_SUFFIX = /^(?:[dt][ae]n?|s?[iu]n[dc][aeiu])$/;
+
+function splitSuffix(piece: string, { symbols, suffixes }: Grammar): string[] {
+  if (suffixes.size === 0 || symbols.has(piece)) return [piece];
+  for (let cut = piece.length - 1; cut >= 2; cut--) {
+    const suffix = suffixes.get(piece.slice(cut));
+    if (suffix && symbols.has(piece.slice(0, cut))) return [piece.slice(0, cut), suffix];
+  }
+  return [piece];
+}
+
+/** The words as one language sees them: "pazartesiye" is `pazartesi` and `-e`. */
+export function tokenize(words: readonly Word[], grammar: Grammar): Token[] {
+  const tokens: Token[] = [];
+  words.forEach(({ typed, pieces }, word) => {
+    const first = tokens.length;
+    if (grammar.falseFriends?.test(typed)) tokens.push({ text: '', word });
+    else {
+      pieces.forEach((piece, i) => {
+        const isAttached = i > 0 || (isNumeral(tokens.at(-1)?.text ?? '') && LOOSE_SUFFIX.test(piece));
+        const suffix = isAttached ? grammar.suffixes.get(piece) : undefined;
+        for (const text of suffix ? [suffix] : splitSuffix(piece, grammar)) tokens.push({ text, word });
+      });
+    }
+    const head = tokens[first];
+    if (head && !grammar.symbols.has(head.text)) head.whole = pieces.join('');
+  });
+  return tokens;
+}

@@ -1,0 +1,71 @@
+import { LAST_WEEK } from '@/lib/recurrence/rule';
+
+import { anyOf, counted, type Rule, weekday } from '../meaning';
+
+const ONES = 'bir iki üç dört|dörd beş altı yedi sekiz dokuz';
+
+/** "Onbeş", as it is often typed. */
+const joined = (tens: string, value: number): Rule =>
+  counted(ONES.replace(/[^ |]+/g, `${tens}$&`), value + 1);
+
+export const words = {
+  ones: counted(ONES),
+  tens: counted('on yirmi otuz kırk elli altmış yetmiş seksen doksan', 10, 10),
+  numberWord: { ...joined('on', 10), ...joined('yirmi', 20), ...joined('otuz', 30), ...joined('kırk', 40) },
+  monthWeek: {
+    '<number:monthWeek> -inci': {},
+    '<digits:monthWeek>': {},
+    ilk: { monthWeek: 1 },
+    'son|sonuncu': { monthWeek: LAST_WEEK },
+  },
+  plainWeekday: {
+    'pazartesi|pzt|ptesi|pzts': weekday(1),
+    salı: weekday(2),
+    'çarşamba|çrş|çarş': weekday(3),
+    'perşembe|prş|perş': weekday(4),
+    cuma: weekday(5),
+    'cumartesi|cmt|ctesi|cts': weekday(6),
+    pzr: weekday(7),
+  },
+  // "Pazar" is also the market.
+  weekday: { '<plainWeekday>': {}, pazar: weekday(7, 'beside') },
+  monthName: counted(
+    'ocak|oca şubat|şub mart nisan|nis mayıs haziran|haz temmuz|tem ağustos|ağu eylül|eyl ekim kasım aralık',
+  ),
+  unit: {
+    gün: { unit: 'day' },
+    hafta: { unit: 'week' },
+    ay: { unit: 'month' },
+    'yıl|sene': { unit: 'year' },
+  },
+  minuteWord: anyOf('dakika|dk|dak|dakka'),
+  hourWord: anyOf('saat|sa'),
+  part: {
+    sabah: { part: 'morning' },
+    'öğle|öğlen': { part: 'noon' },
+    'öğleden sonra': { part: 'afternoon' },
+    'öğleden önce': { part: 'morning' },
+    'akşamüstü|akşamüzeri|ikindi': { part: 'afternoon' },
+    'akşam üstü|üzeri': { part: 'afternoon' },
+    akşam: { part: 'evening' },
+    gece: { part: 'night' },
+    'gece yarısı|yarısında': { part: 'midnight' },
+    geceyarısı: { part: 'midnight' },
+  },
+  and: anyOf('ve|ile'),
+} satisfies Record<string, Rule>;
+
+/** Named by the spelling that follows an "e" or an "i". */
+export const suffixes = {
+  '-de': 'de da te ta',
+  '-den': 'den dan ten tan nden',
+  '-e': 'e a ye ya ne',
+  '-i': 'i u si su yi yu',
+  '-in': 'in un nin nun',
+  '-inde': 'inde unda ında ünde sinde sında nde nda',
+  '-ine': 'ine una ına üne sine sına',
+  '-inden': 'inden undan ından ünden sinden sından',
+  '-inci': 'inci uncu nci ncu',
+  '-leri': 'leri ları',
+  '-leyin': 'leyin',
+};

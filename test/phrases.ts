@@ -1,0 +1,11 @@
+import { readFileSync } from 'node:fs';
+
+/** The rows of a phrase file: typed, title, startAt, repeat and kind. */
+export function readPhrases(name: string) {
+  return readFileSync(`test/fixtures/${name}.tsv`, 'utf8')
+    .split('\n')
+    .filter((line) => line !== '' && !line.startsWith('#'))
+    .map((line) => line.split('\t'));
+}
+
+export const allPhrases = () => [...readPhrases('quick-add'), ...readPhrases('quick-add-wide')];
