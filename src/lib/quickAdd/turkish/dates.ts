@@ -8,7 +8,7 @@ export const dates = {
     'yarın|yrn': { count: 1, unit: 'day' },
     'öbür gün': { count: 2, unit: 'day' },
     öbürgün: { count: 2, unit: 'day' },
-    'yarından sonra': { count: 2, unit: 'day' },
+    'yarın -den sonra': { count: 2, unit: 'day' },
     'yarın değil öbür gün': { count: 2, unit: 'day' },
     '<next> <unit>': { count: 1 },
     haftaya: { count: 1, unit: 'week' },

@@ -24,6 +24,7 @@ export const lookalikes = {
       'geçen|dün <weekday>|<part>|<weekend>',
       'geçen hafta <weekday>',
       '<digits> gece',
+      '<number> buçuk <measure>|<hourWord>|<unit>',
       'sabah akşam',
       'sabah öğle|öğlen akşam',
       'gece gündüz',

@@ -33,8 +33,6 @@ export const times = {
       'saat? <dial> -e kadar?',
       'saat <vagueTime> -e kadar',
       '<dial>|<digitHour> -de|<about>',
-      '<hour> buçuk -de|<about>?',
-      '<hour> buçuğ -e kadar?',
       '<digitHour> -e kadar',
       '<part> -leyin|-den',
       '<part> <vagueTime> -de|-e|<about>',
@@ -42,6 +40,9 @@ export const times = {
       '<part> vakti|erken|erkenden',
       '<part> -e kadar|doğru?',
     ),
+    '<hour> buçuk -de|<about>': { minute: 30 },
+    '<hour> buçuğ -e kadar?': { minute: 30 },
+    '<hour> buçuk': { minute: 30, needs: 'beside' },
     '<plainNumber:hour> -de': {},
     // These are also "on him" and "and also".
     'on -de': { hour: 10, needs: 'beside' },
