@@ -112,7 +112,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  input: { flex: 1 },
+  // The caret shows the focus. A browser's square ring would cut through the pill.
+  input: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   actions: { flexDirection: 'row' },
   save: { borderRadius: radius.pill, backgroundColor: colors.blue },
 }));

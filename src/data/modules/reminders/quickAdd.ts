@@ -2,30 +2,25 @@ import { askForAlertPermission } from '@/data/services/alerts/permission';
 import { currentContext } from '@/data/services/context';
 import { dropDraft, keepDraft, useDrafts } from '@/data/services/drafts';
 import { reportFailure } from '@/data/services/notices';
-import { commitWithUndo } from '@/data/storage/actions';
-import { withRecord } from '@/data/storage/records';
-import { useStore } from '@/data/storage/store';
-import { formatWhen } from '@/lib/dates/format';
-import { localDay, localPlannedAt, plannedDay, plannedTime } from '@/lib/dates/wallClock';
+import { localPlannedAt, plannedTime } from '@/lib/dates/wallClock';
 import { defineMessages, type Language } from '@/lib/i18n/messages';
 import { parseQuickAdd, type QuickAdd, type QuickAddChip } from '@/lib/quickAdd/parse';
 import { problemsOf } from '@/lib/validation/check';
 import { describeProblem } from '@/lib/validation/problems';
 
-import { NEW_REMINDER_DRAFT, newReminder } from './create';
+import { addReminder } from './actions';
+import { NEW_REMINDER_DRAFT } from './create';
 import { alarmType } from './plans';
-import { type Reminder, type ReminderDraft, reminderSchema } from './schema';
+import { draftSchema, type ReminderDraft } from './schema';
 
 const messages = defineMessages({
   en: {
-    added: (when: string, title: string) => `Added for ${when}: ${title}`,
     noTitle: 'Add what to be reminded of.',
     longTitle: (advice: string) => `The title is too long. ${advice}`,
     alarmNeedsTime: 'An alarm needs a time, such as 7:30.',
     alarmPassed: 'That time has passed, so the alarm would not ring.',
   },
   tr: {
-    added: (when, title) => `${when} için eklendi: ${title}`,
     noTitle: 'Neyin hatırlatılacağını da yazın.',
     longTitle: (advice) => `Başlık çok uzun. ${advice}`,
     alarmNeedsTime: 'Alarm için bir saat yazın, örneğin 7.30.',
@@ -72,14 +67,14 @@ function currentDraft(now: Date, language: Language): ReminderDraft {
   return draft.kind === 'alarm' ? { ...draft, title: draft.title || alarmType.label[language] } : draft;
 }
 
-function whyNotSaved(reminder: Reminder, now: Date, language: Language): string | undefined {
+function whyNotSaved(draft: ReminderDraft, now: Date, language: Language): string | undefined {
   const t = messages[language];
-  if (reminder.kind === 'alarm') {
-    if (!plannedTime(reminder.startAt)) return t.alarmNeedsTime;
-    if (!reminder.repeat && reminder.startAt <= localPlannedAt(now)) return t.alarmPassed;
+  if (draft.kind === 'alarm') {
+    if (!plannedTime(draft.startAt)) return t.alarmNeedsTime;
+    if (!draft.repeat && draft.startAt <= localPlannedAt(now)) return t.alarmPassed;
   }
-  if (reminder.title === '') return t.noTitle;
-  const { title, ...others } = problemsOf(reminderSchema, reminder);
+  if (draft.title === '') return t.noTitle;
+  const { title, ...others } = problemsOf(draftSchema, draft);
   if (title) return t.longTitle(describeProblem(title, language));
   const [other] = Object.values(others);
   return other && describeProblem(other, language);
@@ -88,17 +83,12 @@ function whyNotSaved(reminder: Reminder, now: Date, language: Language): string 
 /** Saves the line and empties it. If it cannot be saved, the line stays and the reason is returned. */
 export function saveLine(now: Date): string | undefined {
   if (currentLine().text.trim() === '') return undefined;
-  const { locale } = currentContext();
-  const reminder = newReminder(currentDraft(now, locale.language), now);
-  const refusal = whyNotSaved(reminder, now, locale.language);
+  const { language } = currentContext().locale;
+  const draft = currentDraft(now, language);
+  const refusal = whyNotSaved(draft, now, language);
   if (refusal) return refusal;
 
-  const { startAt, title } = reminder;
-  const when = formatWhen(plannedDay(startAt), plannedTime(startAt), localDay(now), locale);
-  commitWithUndo(
-    messages[locale.language].added(when, title),
-    withRecord(useStore.getState(), 'reminders', reminder),
-  );
+  addReminder(draft, now);
   dropDraft(DRAFT);
   askForAlertPermission().catch(reportFailure);
   return undefined;
