@@ -36,23 +36,26 @@ export const monthlyTotals = memoLast((subscriptions: readonly Subscription[], h
 );
 
 /** Many subscriptions share a date and a cycle, so each pair is worked out once a day. */
-const renewalsFrom = memoLast((_today: Day): Record<Subscription['cycle'], Map<Day, Day>> => ({
-  weekly: new Map(),
-  monthly: new Map(),
-  yearly: new Map(),
-}));
+const renewalFinderFor = memoLast((today: Day) => {
+  const known: Record<Subscription['cycle'], Map<Day, Day>> = {
+    weekly: new Map(),
+    monthly: new Map(),
+    yearly: new Map(),
+  };
+  return ({ nextRenewal: start, cycle }: Subscription): Day => {
+    if (start >= today) return start;
+    let day = known[cycle].get(start);
+    if (!day) {
+      day = nextSeriesDay({ start, repeat: { freq: cycle } }, today) ?? LAST_DAY;
+      known[cycle].set(start, day);
+    }
+    return day;
+  };
+});
 
 /** The first renewal from today on. */
-export function comingRenewal({ nextRenewal: start, cycle }: Subscription, today: Day): Day {
-  if (start >= today) return start;
-  const known = renewalsFrom(today)[cycle];
-  let day = known.get(start);
-  if (!day) {
-    day = nextSeriesDay({ start, repeat: { freq: cycle } }, today) ?? LAST_DAY;
-    known.set(start, day);
-  }
-  return day;
-}
+export const comingRenewal = (subscription: Subscription, today: Day): Day =>
+  renewalFinderFor(today)(subscription);
 
 /**
  * The date to count from after a change of cycle. The coming renewal stays where it was,
@@ -72,7 +75,7 @@ export function renewalAfterCycleChange(
 export const subscriptionGroups = memoEach(
   (subscriptions: readonly Subscription[], today: Day): Record<'active' | 'paused', Subscription[]> => {
     const [active, paused] = partition(subscriptions, (subscription) => subscription.active);
-    return { active: sortedBy(active, (subscription) => comingRenewal(subscription, today)), paused };
+    return { active: sortedBy(active, renewalFinderFor(today)), paused };
   },
 );
 
