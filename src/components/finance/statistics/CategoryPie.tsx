@@ -20,6 +20,11 @@ const LEAST_LABELLED_PERCENT = 6;
 /** Each accent is drawn at these opacities, in hexadecimal. */
 const STRENGTHS = ['FF', 'B8', '78', '40'];
 
+/** The library starts every label at the same spot, however long it is. */
+function centring(percent: number): { shiftTextX: number; shiftTextBackgroundX: number } {
+  return { shiftTextX: percent < 10 ? -2 : -5, shiftTextBackgroundX: 0 };
+}
+
 /** The chosen month's expenses by category. The smallest share one slice once the shades run out. */
 export function CategoryPie({
   statistics: { currency, chosen, categories },
@@ -46,7 +51,10 @@ export function CategoryPie({
             value: minor,
             color: shades[i],
             ...(percentOf(minor) >= LEAST_LABELLED_PERCENT &&
-              slices.length > 1 && { text: t.percent(percentOf(minor)) }),
+              slices.length > 1 && {
+                text: t.percent(percentOf(minor)),
+                ...centring(percentOf(minor)),
+              }),
           }))}
           radius={RADIUS}
           showText

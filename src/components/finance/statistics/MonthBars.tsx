@@ -15,6 +15,8 @@ import { financeMessages } from '../messages';
 import { Figure } from './Figure';
 
 const HEIGHT = 3 * space.xxl;
+/** The library keeps this much room for the y axis, even when it is hidden. */
+const AXIS_WIDTH = 10;
 /** The least height of a bar that is not zero, as a share of the tallest. */
 const LEAST_SHARE = 0.015;
 
@@ -48,26 +50,27 @@ export function MonthBars({
         <AppText variant="caption" tone="textThird" style={styles.scale}>
           {money(tallest)}
         </AppText>
-        <BarChart
-          data={bars}
-          width={width}
-          height={HEIGHT}
-          maxValue={1}
-          noOfSections={2}
-          barWidth={barWidth}
-          barBorderTopLeftRadius={space.xs}
-          barBorderTopRightRadius={space.xs}
-          initialSpacing={barWidth / 2}
-          endSpacing={0}
-          hideYAxisText
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          xAxisLabelsHeight={0}
-          xAxisColor={colors.textThird}
-          rulesColor={colors.hairline}
-          disablePress
-          disableScroll
-        />
+        <View style={{ marginLeft: barWidth / 2 - AXIS_WIDTH }}>
+          <BarChart
+            data={bars}
+            width={width - barWidth}
+            height={HEIGHT}
+            maxValue={1}
+            noOfSections={2}
+            barWidth={barWidth}
+            barBorderTopLeftRadius={space.xs}
+            barBorderTopRightRadius={space.xs}
+            initialSpacing={0}
+            endSpacing={0}
+            hideYAxisText
+            yAxisThickness={0}
+            xAxisLabelsHeight={0}
+            xAxisColor={colors.textThird}
+            rulesColor={colors.hairline}
+            disablePress
+            disableScroll
+          />
+        </View>
         <View style={styles.labels}>
           {months.map(({ month }) => (
             <AppText
