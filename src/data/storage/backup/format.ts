@@ -25,11 +25,18 @@ export type FileFault =
 export type Fault =
   | { kind: FileFault }
   | { kind: 'notAList'; section: Section }
-  | { kind: 'duplicate'; section: Section; position: number }
-  | { kind: 'value'; section: Section; position: number; field: string; problem: Problem | string };
+  | { kind: 'duplicate' | 'notARecord'; section: Section; position: number }
+  | {
+      kind: 'value';
+      section: Section;
+      position: number;
+      field: string;
+      value: unknown;
+      problem: Problem | string;
+    };
 
 export class InvalidBackup extends Error {
   constructor(readonly fault: Fault) {
-    super(`Not a valid backup: ${JSON.stringify(fault)}`);
+    super(`Not a valid backup: ${fault.kind}`);
   }
 }

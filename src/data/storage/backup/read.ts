@@ -43,9 +43,11 @@ function listOf(data: Fields, section: Section): unknown[] {
 }
 
 function check(schema: Schema, record: unknown, section: Section, position: number): void {
-  const [found] = isObject(record) ? Object.entries(problemsOf(schema, record)) : [['', 'invalid'] as const];
-  if (found)
-    throw new InvalidBackup({ kind: 'value', section, position, field: found[0], problem: found[1] });
+  if (!isObject(record)) throw new InvalidBackup({ kind: 'notARecord', section, position });
+  const [found] = Object.entries(problemsOf(schema, record));
+  if (!found) return;
+  const [field, problem] = found;
+  throw new InvalidBackup({ kind: 'value', section, position, field, value: record[field], problem });
 }
 
 function readSettings(data: Fields): Settings | undefined {

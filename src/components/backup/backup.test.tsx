@@ -1,0 +1,139 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { redirectSystemPath } from '@/app/+native-intent';
+import { backups } from '@/data/services/backups';
+import { createRepository } from '@/data/storage/repository';
+import { commit, useStore } from '@/data/storage/store';
+import { files } from '@/lib/platform/files';
+import { keyValueStore } from '@/lib/platform/keyValue';
+import { phoneLock } from '@test/doubles/phoneLock';
+import { renderApp } from '@test/renderApp';
+import { diskWith, notesOf, sampleText } from '@test/storage';
+
+// One installation goes through these in order: it starts damaged, is recovered, and is then used.
+
+const press = async (id) => fireEvent.press(await screen.findByTestId(id));
+const stored = () => createRepository(keyValueStore).load();
+const namesIn = (...path) => new Directory(...path).list().map(({ name }) => name);
+
+function fileWith(text, ...path) {
+  const file = new File(...path);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text);
+  return file;
+}
+
+afterEach(() => {
+  jest.mocked(shareAsync).mockClear();
+  act(() => void backups.dismiss());
+});
+
+test('damaged data behind the lock is offered to its owner alone, and can be kept', async () => {
+  const { values } = await diskWith({ notes: notesOf(3, 20_000), lock: { enabled: true } });
+  await AsyncStorage.multiSet([...values.set('chunk:notes:1', '[{')]);
+  renderApp('/');
+
+  await press('recovery-open');
+  await waitFor(() => expect(phoneLock.isPrompting()).toBe(true));
+  await act(async () => phoneLock.answer('user_cancel'));
+  expect(await screen.findByText(/confirmed that this device is yours/)).toBeTruthy();
+  for (const id of ['recovery-export', 'recovery-continue', 'backup-restore']) {
+    expect(screen.queryByTestId(id)).toBeNull();
+  }
+
+  await press('recovery-open');
+  await waitFor(() => expect(phoneLock.isPrompting()).toBe(true));
+  await act(async () => phoneLock.answer('success'));
+  await press('recovery-continue');
+  await press('restore-confirm');
+  await waitFor(() => expect(screen.queryByTestId('storage-recovery')).toBeNull());
+  expect(await stored()).toMatchObject({ notes: notesOf(3, 20_000).slice(1), lock: { enabled: true } });
+  act(() => commit({ lock: { ...useStore.getState().lock, enabled: false } }));
+});
+
+test('a picked backup is previewed, and stored once confirmed', async () => {
+  const { uri } = fileWith(`\uFEFF${sampleText()}`, Paths.cache, 'picked.txt');
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets: [{ uri }] });
+  renderApp('/backup');
+  await press('backup-restore');
+  expect(await screen.findByLabelText('Reminders and alarms: 3 in the backup, 0 now')).toBeTruthy();
+  await press('restore-confirm');
+  await screen.findByTestId('restore-done');
+  expect((await stored()).reminders).toHaveLength(3);
+});
+
+test('a backup is written before the share sheet opens, and does not linger', async () => {
+  let shared;
+  jest.mocked(shareAsync).mockImplementationOnce(async (uri) => void (shared = await new File(uri).json()));
+  renderApp('/backup');
+  await press('backup-create');
+  await screen.findByTestId('backup-created');
+  expect(shared.data.reminders).toHaveLength(3);
+  expect(namesIn(Paths.cache, 'outgoing')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  files.clearTemporary(0);
+  expect(namesIn(Paths.cache, 'outgoing')).toEqual([]);
+});
+
+const { write } = File.prototype;
+
+test.each([
+  [
+    'fails',
+    function () {
+      write.call(this, '');
+      throw new Error('No space left');
+    },
+  ],
+  [
+    'is silently cut short',
+    function (text) {
+      write.call(this, text.slice(0, 100));
+    },
+  ],
+])(
+  'field report 19: a backup whose write %s gives an error, no share sheet and no file',
+  async (_, fault) => {
+    renderApp('/backup');
+    const { lastBackupAt } = useStore.getState().backups;
+    const spy = jest.spyOn(File.prototype, 'write').mockImplementation(fault);
+    await press('backup-create');
+    await screen.findByText('The backup could not be created');
+    spy.mockRestore();
+    expect(shareAsync).not.toHaveBeenCalled();
+    expect(namesIn(Paths.cache, 'outgoing')).toEqual([]);
+    expect(useStore.getState().backups.lastBackupAt).toBe(lastBackupAt);
+  },
+);
+
+test('a file opened into the app goes to the preview, and other links pass', async () => {
+  const file = fileWith(sampleText(), Paths.document, 'Inbox', 'backup.json');
+  renderApp('/settings');
+  await screen.findByTestId('open-backup');
+  expect(redirectSystemPath({ path: 'dailyorganizer://notes', initial: false })).toBe(
+    'dailyorganizer://notes',
+  );
+  await act(async () => expect(redirectSystemPath({ path: file.uri, initial: false })).toBeNull());
+  await screen.findByTestId('restore-confirm');
+  // Only iOS hands over a copy.
+  expect(file.exists).toBe(Platform.OS !== 'ios');
+});
+
+test('a failed write shows until it succeeds', async () => {
+  renderApp('/backup');
+  await screen.findByTestId('backup-create');
+  const multiSet = jest.mocked(AsyncStorage.multiSet);
+  const working = multiSet.getMockImplementation();
+  multiSet.mockRejectedValue(new Error('database or disk is full'));
+  act(() => commit({ notes: notesOf(5) }));
+  await screen.findByTestId('storage-banner');
+
+  multiSet.mockImplementation(working);
+  fireEvent.press(screen.getByText('Try again'));
+  await waitFor(() => expect(screen.queryByTestId('storage-banner')).toBeNull());
+  expect((await stored()).notes).toHaveLength(5);
+});
