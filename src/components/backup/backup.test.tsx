@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { backups } from '@/data/services/backups';
+import { flushStore } from '@/data/storage/persistence';
 import { createRepository } from '@/data/storage/repository';
 import { commit, useStore } from '@/data/storage/store';
 import { files } from '@/lib/platform/files';
@@ -17,7 +18,12 @@ import { diskWith, notesOf, sampleText } from '@test/storage';
 
 // One installation goes through these in order: it starts damaged, is recovered, and is then used.
 
-const press = async (id) => fireEvent.press(await screen.findByTestId(id));
+async function press(id) {
+  const button = await screen.findByTestId(id);
+  await act(async () => void fireEvent.press(button));
+}
+
+const gone = (id) => waitFor(() => expect(screen.queryAllByTestId(id).length).toBe(0));
 const stored = () => createRepository(keyValueStore).load();
 const namesIn = (...path) => new Directory(...path).list().map(({ name }) => name);
 
@@ -28,7 +34,9 @@ function fileWith(text, ...path) {
   return file;
 }
 
-afterEach(() => {
+afterEach(async () => {
+  // Each test gets new fake timers, which would lose a waiting save.
+  await flushStore();
   jest.mocked(shareAsync).mockClear();
   act(() => void backups.dismiss());
 });
@@ -51,7 +59,7 @@ test('damaged data behind the lock is offered to its owner alone, and can be kep
   await act(async () => phoneLock.answer('success'));
   await press('recovery-continue');
   await press('restore-confirm');
-  await waitFor(() => expect(screen.queryByTestId('storage-recovery')).toBeNull());
+  await gone('storage-recovery');
   expect(await stored()).toMatchObject({ notes: notesOf(3, 20_000).slice(1), lock: { enabled: true } });
   act(() => commit({ lock: { ...useStore.getState().lock, enabled: false } }));
 });
@@ -111,7 +119,7 @@ test.each([
 );
 
 test('a file opened into the app goes to the preview, and other links pass', async () => {
-  const file = fileWith(sampleText(), Paths.document, 'Inbox', 'backup.json');
+  const file = fileWith(sampleText(), 'file:///app/Documents/Inbox', 'backup.json');
   renderApp('/settings');
   await screen.findByTestId('open-backup');
   expect(redirectSystemPath({ path: 'dailyorganizer://notes', initial: false })).toBe(
@@ -133,7 +141,7 @@ test('a failed write shows until it succeeds', async () => {
   await screen.findByTestId('storage-banner');
 
   multiSet.mockImplementation(working);
-  fireEvent.press(screen.getByText('Try again'));
-  await waitFor(() => expect(screen.queryByTestId('storage-banner')).toBeNull());
+  await act(async () => fireEvent.press(screen.getByText('Try again')));
+  await gone('storage-banner');
   expect((await stored()).notes).toHaveLength(5);
 });
