@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useLayout } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
 import { UndoBar } from '@/components/ui/UndoBar';
+import { dismissNotice } from '@/data/services/notices';
 import { commonMessages } from '@/lib/i18n/common';
 import { interceptBackKey } from '@/lib/platform/backKey';
 import { space } from '@/theme/tokens';
@@ -30,6 +31,8 @@ export function Sheet({ title, footer, children }: Props): ReactNode {
   const layout = useLayout();
   const t = useTexts(commonMessages);
   const isFocused = useIsFocused();
+  // An Undo from the screen beneath could change the record that is being edited.
+  useEffect(() => dismissNotice(), []);
   useEffect(() => (isFocused ? interceptBackKey(goBack) : undefined), [isFocused]);
   return (
     <Overlay label={title} onDismiss={goBack} testID="editor">
