@@ -39,9 +39,11 @@ function NextAlarm(): ReactNode {
   const { today, locale } = useModuleContext();
   const now = useClock((clock) => clock.time);
   const snoozes = useStore((state) => state.alerts.snoozes);
+  const canRing = useStore((state) => state.settings.notificationsEnabled);
   const at = nextAlarmAt(usePlans(), snoozes, toPlannedAt(today, now));
   const time = at && plannedTime(at);
-  if (!at || !time) return <Figure value="–" label={t.noAlarm} tone="textSecond" testID="summary-alarm" />;
+  if (!at || !time || !canRing)
+    return <Figure value="–" label={t.noAlarm} tone="textSecond" testID="summary-alarm" />;
   const day = plannedDay(at) !== today && formatRelativeDay(plannedDay(at), today, locale);
   return <Figure value={formatTime(time, locale)} label={caption(t.nextAlarm, day)} testID="summary-alarm" />;
 }

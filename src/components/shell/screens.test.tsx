@@ -1,8 +1,36 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { useStore } from '@/data/storage/store';
 import { renderApp } from '@test/renderApp';
 
-test('Settings renders', async () => {
-  renderApp('/settings');
-  expect(await screen.findByText('Language')).toBeTruthy();
+import { routes } from '../../../scripts/routes';
+
+test('a weekly reminder goes from the editor to the dashboard and the calendar', async () => {
+  renderApp();
+  expect(await screen.findByText('Nothing planned today')).toBeTruthy();
+  fireEvent.press(screen.getByTestId('dashboard-add'));
+  fireEvent.press(screen.getByTestId('add-reminder'));
+  fireEvent.changeText(await screen.findByTestId('field-title'), 'Swimming');
+  fireEvent.press(screen.getByTestId('repeat-weekly'));
+  fireEvent.press(screen.getByTestId('editor-save'));
+
+  fireEvent.press(await screen.findByTestId('agenda-tick'));
+  expect(screen.getByTestId('summary-due')).toHaveTextContent('0');
+  expect(useStore.getState()).toMatchObject({ reminders: [{ title: 'Swimming' }], completions: [{}] });
+
+  fireEvent.press(screen.getByTestId('tab-calendar'));
+  expect(await screen.findByTestId('calendar-tick')).toBeChecked();
+  expect(screen.getAllByTestId('day-dot').length).toBeGreaterThan(0);
+});
+
+test('every route renders', async () => {
+  renderApp();
+  await screen.findByTestId('summary');
+  for (const route of routes()) {
+    await act(async () => router.replace(route));
+    expect(screen).toHavePathname(route);
+    expect(screen.queryByText('Something went wrong')).toBeNull();
+    expect(screen.getAllByRole('button').length).toBeGreaterThan(0);
+  }
 });

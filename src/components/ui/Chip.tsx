@@ -59,7 +59,7 @@ export function Choices<const Value>({
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {options.map((option) => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           label={option.label}
           icon={option.icon}

@@ -46,5 +46,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow,
   },
-  message: { flex: 1, paddingVertical: space.sm },
+  message: { flex: 1, marginVertical: space.sm },
 }));

@@ -16,6 +16,7 @@ export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 export const DAY_MS = 86_400_000;
 
 const daysByNumber = new Map<DayNumber, Day>();
+const numbersByDay = new Map<Day, DayNumber>();
 
 /** `month` counts from 1. A month or date past its range carries over. */
 export function dayNumberOf(year: number, month: number, date: number): DayNumber {
@@ -23,7 +24,12 @@ export function dayNumberOf(year: number, month: number, date: number): DayNumbe
 }
 
 export function toDayNumber(day: Day): DayNumber {
-  return dayNumberOf(yearOf(day), monthNumberOf(day), dateOf(day));
+  let dayNumber = numbersByDay.get(day);
+  if (dayNumber === undefined) {
+    dayNumber = dayNumberOf(yearOf(day), monthNumberOf(day), dateOf(day));
+    numbersByDay.set(day, dayNumber);
+  }
+  return dayNumber;
 }
 
 export function toDay(dayNumber: DayNumber): Day {
