@@ -1,30 +1,41 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useEffect } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { Chip } from '@/components/ui/Chip';
-import { localDay, localTime, momentOf } from '@/lib/dates/wallClock';
+import { reportFailure } from '@/data/services/notices';
+import type { Day } from '@/lib/dates/days';
+import { localDay, momentOf, type Time, toTime } from '@/lib/dates/wallClock';
 import { useTheme } from '@/theme/theme';
 
 import { formMessages } from './messages';
 import type { PickerProps } from './pickerProps';
 
-// Clocks change on no such day, so every time exists on it.
-const STEADY_DAY = '2001-01-15';
+// Hermes applies a zone's present offset to past dates, where the system's picker knows the offset of the
+// time. So a day crosses at noon, far from either end, and a time crosses in UTC, where every time exists.
+
+const dayPicker = (day: Day, onChange: (day: Day) => void) => ({
+  mode: 'date' as const,
+  value: momentOf(day, '12:00'),
+  onValueChange: (_: unknown, picked: Date) => onChange(localDay(picked)),
+});
+
+const timePicker = (time: Time, onChange: (time: Time) => void) => ({
+  mode: 'time' as const,
+  timeZoneName: 'UTC',
+  value: new Date(`2001-01-15T${time}:00Z`),
+  onValueChange: (_: unknown, picked: Date) => onChange(toTime(picked.getUTCHours(), picked.getUTCMinutes())),
+});
 
 /** The system's date or time picker: inline on iOS, a dialog on Android. */
 export function Picker({ mode, label, value, onChange, testID }: PickerProps): ReactNode {
   const t = useTexts(formMessages);
   const { today, locale } = useModuleContext();
   const { colors, scheme } = useTheme();
-  const picker = {
-    mode,
-    value: mode === 'date' ? momentOf(value ?? today, '12:00') : momentOf(STEADY_DAY, value ?? '09:00'),
-    onValueChange: (_: unknown, picked: Date) =>
-      onChange(mode === 'date' ? localDay(picked) : localTime(picked)),
-  };
+  const picker =
+    mode === 'date' ? dayPicker(value ?? today, onChange) : timePicker(value ?? '09:00', onChange);
 
   // The lock unmounts the editor, and Android's dialog must not outlive it.
   useEffect(
@@ -33,7 +44,8 @@ export function Picker({ mode, label, value, onChange, testID }: PickerProps): R
   );
 
   if (Platform.OS === 'android') {
-    const open = (): void => DateTimePickerAndroid.open({ ...picker, is24Hour: locale.uses24HourClock });
+    const open = (): void =>
+      DateTimePickerAndroid.open({ ...picker, is24Hour: locale.uses24HourClock, onError: reportFailure });
     return (
       <Chip
         label={t.choose}
@@ -52,7 +64,13 @@ export function Picker({ mode, label, value, onChange, testID }: PickerProps): R
       themeVariant={scheme}
       accentColor={colors.blue}
       accessibilityLabel={label}
+      style={mode === 'date' && styles.calendar}
       testID={testID}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The calendar asks for more than most iPhones' editors have, and can shrink to 280 points.
+  calendar: { maxWidth: '100%', minWidth: 280 },
+});
