@@ -6,6 +6,8 @@ export interface PremiumRecord {
   checkedAt?: Instant;
   /** When the store was last asked. */
   askedAt?: Instant;
+  /** What the clock showed when the app last ran. */
+  seenAt?: Instant;
 }
 
 export const initialPremium: PremiumRecord = { isPremium: false };

@@ -3,12 +3,14 @@ import type { AlertEvent } from '@/lib/platform/notifier/notifier';
 import { defineAlertTasks } from '@/lib/platform/notifier/tasks';
 
 import { refreshClock } from '../clock';
+import { noteTime } from '../premium/status';
 import { scheduler } from './appScheduler';
 import { handleAlertEvent } from './events';
 
 async function work(event?: AlertEvent): Promise<boolean> {
   await whenLoaded();
   refreshClock();
+  noteTime();
   if (event) handleAlertEvent(event, new Date());
   const isComplete = await scheduler.refill();
   await flushStore();

@@ -6,7 +6,7 @@ import { setPresence } from '@test/presence';
 
 import { restorePurchases, subscribe } from './actions';
 import { startPremium } from './start';
-import { STORE_TIME_LIMIT_MS, useStoreContact } from './status';
+import { noteTime, STORE_TIME_LIMIT_MS, useStoreContact } from './status';
 
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
@@ -90,6 +90,18 @@ test.each([
   await resumeAt(setTo);
   expect(isPremium()).toBe(false);
   await resumeAt(setTo + 2 * HOUR);
+  expect(isPremium()).toBe(false);
+});
+
+test.each([
+  ['as it was left', () => setPresence('background')],
+  ['in a background task', noteTime],
+])('setting the clock back behind a time that the app saw %s gains nothing', async (_, see) => {
+  await subscribedThenOffline();
+  jest.setSystemTime(START + 6 * DAY);
+  see();
+  jest.setSystemTime(START + HOUR / 2);
+  await launch();
   expect(isPremium()).toBe(false);
 });
 

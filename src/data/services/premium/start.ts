@@ -2,14 +2,14 @@ import { reportFailure } from '@/data/services/notices';
 import { billing as deviceBilling } from '@/lib/platform/billing';
 import { lifecycle } from '@/lib/platform/lifecycle';
 
-import { catchUpWithStore, checkStatus, finishPurchases, useStoreContact } from './status';
+import { catchUpWithStore, checkStatus, finishPurchases, noteTime, useStoreContact } from './status';
 
 /** Nothing waits for the store: screens show the stored status until it answers. */
 export function startPremium(billing = deviceBilling): () => void {
   if (!billing) return () => undefined;
   const catchUp = (): void => void catchUpWithStore(billing).catch(reportFailure);
   const stops = [
-    lifecycle.subscribe((presence) => presence === 'active' && catchUp()),
+    lifecycle.subscribe((presence) => (presence === 'active' ? catchUp() : noteTime())),
     billing.onChange(
       () => void Promise.all([checkStatus(billing), finishPurchases(billing)]).catch(reportFailure),
     ),

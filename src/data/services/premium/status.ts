@@ -30,12 +30,25 @@ function noteProblem(error: unknown): undefined {
   return undefined;
 }
 
+/**
+ * Remembers the time while there is an allowance to guard. A remembered time that lies ahead becomes that of
+ * the last question, by which the rules tell that the clock was set back.
+ */
+export function noteTime(): void {
+  const record = current();
+  if (!record.isPremium || checksInFlight > 0) return;
+  const now = new Date().toISOString();
+  const askedAt = record.seenAt !== undefined && record.seenAt > now ? record.seenAt : record.askedAt;
+  keep({ ...record, askedAt, seenAt: now });
+}
+
 export function adoptStatus(status: Status): void {
   keep(answered(status));
   useStoreContact.setState({ isPending: status.pending, problem: undefined });
 }
 
 export async function checkStatus(billing: Billing): Promise<void> {
+  noteTime();
   const question = asked(current(), new Date());
   keep(question);
   checksInFlight += 1;
@@ -55,6 +68,7 @@ export async function finishPurchases(billing: Billing): Promise<boolean> {
 /** Finishing cannot wait for the hourly check, and what it finds is news that calls for one. */
 export async function catchUpWithStore(billing: Billing): Promise<void> {
   const hasNews = await finishPurchases(billing);
+  noteTime();
   const now = new Date();
   if (hasNews || isCheckDue(current(), now)) await checkStatus(billing);
   else if (checksInFlight === 0) keep(unanswered(current(), now));
