@@ -13,20 +13,27 @@ import { useTheme } from '@/theme/theme';
 import { formMessages } from './messages';
 import type { PickerProps } from './pickerProps';
 
+interface SystemPicker {
+  mode: PickerProps['mode'];
+  timeZoneName?: string;
+  value: Date;
+  onValueChange(event: unknown, picked: Date): void;
+}
+
 // Hermes applies a zone's present offset to past dates, where the system's picker knows the offset of the
 // time. So a day crosses at noon, far from either end, and a time crosses in UTC, where every time exists.
 
-const dayPicker = (day: Day, onChange: (day: Day) => void) => ({
-  mode: 'date' as const,
+const dayPicker = (day: Day, onChange: (day: Day) => void): SystemPicker => ({
+  mode: 'date',
   value: momentOf(day, '12:00'),
-  onValueChange: (_: unknown, picked: Date) => onChange(localDay(picked)),
+  onValueChange: (_, picked) => onChange(localDay(picked)),
 });
 
-const timePicker = (time: Time, onChange: (time: Time) => void) => ({
-  mode: 'time' as const,
+const timePicker = (time: Time, onChange: (time: Time) => void): SystemPicker => ({
+  mode: 'time',
   timeZoneName: 'UTC',
   value: new Date(`2001-01-15T${time}:00Z`),
-  onValueChange: (_: unknown, picked: Date) => onChange(toTime(picked.getUTCHours(), picked.getUTCMinutes())),
+  onValueChange: (_, picked) => onChange(toTime(picked.getUTCHours(), picked.getUTCMinutes())),
 });
 
 /** The system's date or time picker: inline on iOS, a dialog on Android. */
