@@ -1,1 +1,1 @@
-export { StatisticsScreen as default } from '@/components/finance/statistics/StatisticsScreen';
+export { StatisticsRoute as default } from '@/components/finance/statistics/StatisticsRoute';

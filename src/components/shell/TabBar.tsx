@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
@@ -24,7 +23,13 @@ export const TABS = [
   { route: 'settings', name: 'settings', icon: Settings },
 ] as const;
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+interface Props {
+  /** The name of a tab's route. */
+  selected: string | undefined;
+  onSelect(route: string): void;
+}
+
+export function TabBar({ selected, onSelect }: Props): ReactNode {
   const layout = useLayout();
   const t = useTexts(shellMessages);
   const paddingBottom = useBottomMargin();
@@ -33,14 +38,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     <View style={[layout.column, { paddingBottom }]}>
       <Slab role="tablist" style={styles.bar}>
         {TABS.map(({ route, name, icon }) => {
-          const isSelected = state.routes[state.index]?.name === route;
+          const isSelected = selected === route;
           const tone = isSelected ? 'blue' : 'textThird';
           return (
             <Touchable
               key={name}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => onSelect(route)}
               style={styles.tab}
               testID={`tab-${name}`}
             >

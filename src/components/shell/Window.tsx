@@ -1,3 +1,4 @@
+import serif from '@expo-google-fonts/cormorant-garamond/700Bold/CormorantGaramond_700Bold.ttf';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
@@ -8,8 +9,7 @@ import { reportFailure } from '@/data/services/notices';
 import { useStorageStatus } from '@/data/storage/persistence';
 import { hideSplash, holdSplash } from '@/lib/platform/splash';
 import { useTheme } from '@/theme/theme';
-
-import { fonts } from './fonts';
+import { SERIF } from '@/theme/tokens';
 
 holdSplash().catch(reportFailure);
 
@@ -17,7 +17,7 @@ holdSplash().catch(reportFailure);
 export function Window({ children }: { children: ReactNode }): ReactNode {
   const { scheme, colors } = useTheme();
   const paddingBottom = useKeyboardCover();
-  const [hasFonts, fontError] = useFonts(fonts);
+  const [hasFonts, fontError] = useFonts({ [SERIF]: serif });
   const hasLoaded = useStorageStatus((status) => status.phase !== 'loading');
   const isReady = hasLoaded && (hasFonts || fontError !== null);
 

@@ -15,6 +15,11 @@ export interface DeviceLocale extends Locale {
 
 const MONDAY: Weekday = 1;
 
+/** The first of the device's languages that the app speaks, else English. */
+export function preferredLanguage(tags: readonly string[]): Language {
+  return tags.find((tag) => /^(en|tr)\b/.test(tag))?.startsWith('tr') ? 'tr' : 'en';
+}
+
 export function resolveLocale(choice: Language | 'system', device: Locale): Locale {
   const language = choice === 'system' ? device.language : choice;
   return {

@@ -1,0 +1,1 @@
+export { StatisticsScreen as StatisticsRoute } from './StatisticsScreen';
