@@ -88,7 +88,6 @@ export function SearchScreen(): ReactNode {
         rows={shown}
         header={
           <>
-            {' '}
             <Header title={common.search} />
             <SearchField
               label={t.placeholder}
