@@ -87,7 +87,7 @@ const config: ExpoConfig = {
         'org.gradle.jvmargs': '-Xmx4g -XX:MaxMetaspaceSize=1g',
       },
     ],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     [
       'expo-audio',

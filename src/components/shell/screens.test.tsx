@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 
 import { useStore } from '@/data/storage/store';
 import { renderApp } from '@test/renderApp';
@@ -22,6 +23,20 @@ test('a weekly reminder goes from the editor to the dashboard and the calendar',
   fireEvent.press(screen.getByTestId('tab-calendar'));
   expect(await screen.findByTestId('calendar-tick')).toBeChecked();
   expect(screen.getAllByTestId('day-dot').length).toBeGreaterThan(0);
+});
+
+test('a page that opens from a sheet is not presented above the lock', async () => {
+  const presentations = () =>
+    screen.root
+      .findAll(({ type, props }) => typeof type === 'string' && props.stackPresentation)
+      .map(({ props }) => props.stackPresentation);
+  renderApp();
+  await screen.findByTestId('summary');
+  await act(async () => router.push('/reminders'));
+  await act(async () => router.push('/reminders/edit'));
+  await act(async () => router.push('/will-it-ring'));
+  const contained = 'containedTransparentModal';
+  expect(presentations().slice(-3)).toEqual(['push', contained, Platform.OS === 'ios' ? contained : 'modal']);
 });
 
 test('every route renders', async () => {

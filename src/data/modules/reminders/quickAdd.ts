@@ -58,7 +58,7 @@ export function dismissChip({ phrases }: QuickAddChip): void {
 let regionPutsMonthFirst: boolean | undefined;
 
 export function readLine({ text, dismissed }: QuickAddLine, now: Date, language: Language): QuickAdd {
-  regionPutsMonthFirst ??= /12\D+31/.test(new Date(2000, 11, 31).toLocaleDateString());
+  regionPutsMonthFirst ??= /12\D+31/.test(new Date(2000, 11, 31, 12).toLocaleDateString());
   return parseQuickAdd(text, { now, dismissed, monthFirst: language === 'en' && regionPutsMonthFirst });
 }
 
