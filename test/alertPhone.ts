@@ -2,10 +2,11 @@ import { useRinging } from '@/data/services/alerts/ringing';
 import { createScheduler, LAUNCH_DELAY_MS, SETTLE_MS } from '@/data/services/alerts/scheduler';
 import { refreshClock } from '@/data/services/clock';
 import { useDestination } from '@/data/services/destination';
-import { commit, initialState, type State, useStore } from '@/data/storage/store';
+import { commit, type State, useStore } from '@/data/storage/store';
 
 import { createMemoryNotifier, type Entry } from './doubles/memoryNotifier';
 import type { createMemorySystemAlarms } from './doubles/memorySystemAlarms';
+import { startWith } from './organizer';
 
 interface Setup {
   /** On the local wall clock. */
@@ -26,7 +27,7 @@ export async function launchAlertPhone({
 }: Setup) {
   quitLatest?.();
   jest.useFakeTimers({ now: new Date(now) });
-  useStore.setState({ ...initialState, ...state }, true);
+  startWith(state);
   const notifier = createMemoryNotifier();
   let onPresence: ((presence: string) => void) | undefined;
   const lifecycle = {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 /** The rows of a phrase file: typed, title, startAt, repeat and kind. */
-export function readPhrases(name: string) {
+function readPhrases(name: string) {
   return readFileSync(`test/fixtures/${name}.tsv`, 'utf8')
     .split('\n')
     .filter((line) => line !== '' && !line.startsWith('#'))

@@ -5,10 +5,11 @@ import { BackHandler, Keyboard, Linking, Platform, Vibration } from 'react-nativ
 
 import { scheduler } from '@/data/services/alerts/appScheduler';
 import { whenLoaded } from '@/data/storage/persistence';
-import { initialState, useStore } from '@/data/storage/store';
+import { useStore } from '@/data/storage/store';
 import { localPlannedAt } from '@/lib/dates/wallClock';
 import { systemAlarms } from '@modules/system-alarms';
 import { phoneLock } from '@test/doubles/phoneLock';
+import { startWith, stored } from '@test/organizer';
 import { reminder } from '@test/records';
 import { renderApp } from '@test/renderApp';
 
@@ -24,7 +25,7 @@ const press = (element) => act(async () => fireEvent.press(element));
 const pass = () => act(() => scheduler.refill());
 
 async function launch(route, state = {}) {
-  useStore.setState({ ...initialState, ...state }, true);
+  startWith(state);
   renderApp(route);
   await pass();
 }
@@ -36,7 +37,7 @@ async function saveNew(kind) {
   await press(screen.getByRole('radio', { name: 'Tomorrow' }));
   await press(screen.getByTestId('editor-save'));
   await pass();
-  expect(useStore.getState().reminders).toMatchObject([{ title: 'Catch the ferry', kind }]);
+  expect(stored().reminders).toMatchObject([{ title: 'Catch the ferry', kind }]);
 }
 
 beforeAll(whenLoaded);
@@ -121,7 +122,7 @@ test('an alarm rings over the lock, shows only its title and time, and leads now
   await act(async () => expect(backListener.mock.lastCall[1]()).toBe(true));
 
   await press(screen.getByTestId('alarm-dismiss'));
-  expect(useStore.getState().completions).toHaveLength(1);
+  expect(stored().completions).toHaveLength(1);
   expect(players.at(-1).playing).toBe(false);
   expect(screen.getByTestId('lock-screen')).toBeTruthy();
   expect(screen.queryByText(/Wake up|Private/, { includeHiddenElements: true })).toBeNull();

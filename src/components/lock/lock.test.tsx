@@ -9,9 +9,9 @@ import { useDrafts } from '@/data/services/drafts';
 import { confirmOwner } from '@/data/services/lock/confirmOwner';
 import { showNotice } from '@/data/services/notices';
 import { whenLoaded } from '@/data/storage/persistence';
-import { initialState, useStore } from '@/data/storage/store';
 import { localDay } from '@/lib/dates/wallClock';
 import { phoneLock } from '@test/doubles/phoneLock';
+import { startWith, stored } from '@test/organizer';
 import { setPresence } from '@test/presence';
 import { reminder } from '@test/records';
 import { renderApp } from '@test/renderApp';
@@ -24,13 +24,10 @@ const editorOf = ({ id }) => `/reminders/edit?id=${id}`;
 const happen = (event) => act(async () => void event());
 const press = (testID) => happen(() => fireEvent.press(screen.getByTestId(testID)));
 const answer = (outcome) => happen(() => phoneLock.answer(outcome));
-const isEnabled = () => useStore.getState().lock.enabled;
+const isEnabled = () => stored().lock.enabled;
 
 async function launch(route = '/', enabled = true) {
-  useStore.setState(
-    { ...initialState, reminders: [secret, other], lock: { enabled, showsDetails: false } },
-    true,
-  );
+  startWith({ reminders: [secret, other], lock: { enabled, showsDetails: false } });
   const app = renderApp(route);
   await happen(() => undefined);
   return app;

@@ -2,8 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { whenLoaded } from '@/data/storage/persistence';
-import { initialState, useStore } from '@/data/storage/store';
 import { freshAccount, simulatedStore } from '@/lib/platform/billing/simulatedBilling';
+import { startWith, stored } from '@test/organizer';
 import { renderApp } from '@test/renderApp';
 
 import { AD_TIME_LIMIT_MS } from './AdBanner';
@@ -17,7 +17,7 @@ async function press(testID) {
 }
 
 async function install(route) {
-  useStore.setState(initialState, true);
+  startWith({});
   renderApp(route);
   await wait();
 }
@@ -69,7 +69,7 @@ test('each way that a purchase can fail is told plainly, and leaves the user fre
 
   await subscribeWith('pending');
   expect(screen.getByText(/waiting for payment or approval/)).toBeTruthy();
-  expect(useStore.getState().premium.isPremium).toBe(false);
+  expect(stored().premium.isPremium).toBe(false);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { undoLast } from '@/data/services/notices';
 import { saveRecord } from '@/data/storage/actions';
 import { useStore } from '@/data/storage/store';
 import { reminder } from '@test/records';
-import { agendaOn, plansOn, startWith } from '@test/storeFixture';
+import { agendaOn, plansOn, startWith } from '@test/organizer';
 
 import { completeOccurrence, reopenOccurrence, settleOccurrence, skipOccurrence } from './actions';
 import { busyDays } from './calendar';

@@ -5,7 +5,7 @@ import type { Words } from '@/lib/text/match';
 
 import { findEntries, warmIndex } from './find';
 
-export const HITS_PER_GROUP = 5;
+const HITS_PER_GROUP = 5;
 
 export interface ResultGroup {
   module: RegisteredModule;

@@ -1,5 +1,5 @@
 import { defaultSettings } from '@/data/settings/defaults';
-import { startWith, stored } from '@test/agendaState';
+import { startWith, stored } from '@test/organizer';
 
 import { changeDefaultCurrency } from './currency';
 

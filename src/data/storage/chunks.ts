@@ -4,7 +4,7 @@ import type { Work } from './slices';
 export const CHUNK_LENGTH = 30_000;
 
 /** At three bytes a character, this still fits the 2 MB row that Android can read back. */
-export const RECORD_LENGTH_LIMIT = 400_000;
+const RECORD_LENGTH_LIMIT = 400_000;
 
 /** A run of one collection's records. It is written once, under an id that is never used again. */
 export interface Chunk {

@@ -15,7 +15,6 @@ const problemMessages = defineMessages({
     currency: () => 'Use a three-letter currency code, such as TRY.',
     endBeforeStart: () => 'The end date cannot be before the start date.',
     future: () => 'Choose a day after today.',
-    chooseOne: () => 'Choose at least one.',
   },
   tr: {
     required: () => 'Bu alan boş bırakılamaz.',
@@ -31,7 +30,6 @@ const problemMessages = defineMessages({
     currency: () => 'TRY gibi üç harfli bir para birimi kodu girin.',
     endBeforeStart: () => 'Bitiş tarihi başlangıç tarihinden önce olamaz.',
     future: () => 'Bugünden sonraki bir günü seçin.',
-    chooseOne: () => 'En az birini seçin.',
   },
 });
 

@@ -2,7 +2,7 @@ import { completeOccurrence, reopenOccurrence, skipOccurrence } from '@/data/age
 import { undoLast } from '@/data/services/notices';
 import { deleteRecord } from '@/data/storage/actions';
 import { problemsOf } from '@/lib/validation/check';
-import { agendaUntil, noonOn, startWith, stored } from '@test/agendaState';
+import { agendaUntil, noonOn, startWith, stored } from '@test/organizer';
 import { contextOn } from '@test/records';
 import { travelTo } from '@test/zones';
 

@@ -10,7 +10,7 @@ import { seriesDays } from '@/lib/recurrence/series';
 import { problemsOf } from '@/lib/validation/check';
 import { anyRule, dayWithin } from '@test/arbitraryRules';
 import { reminder } from '@test/records';
-import { agendaOn, plansOn, startWith } from '@test/storeFixture';
+import { agendaOn, plansOn, startWith } from '@test/organizer';
 
 import {
   currentPlanOf,

@@ -1,4 +1,4 @@
-import { agendaUntil, startWith } from '@test/agendaState';
+import { agendaUntil, startWith } from '@test/organizer';
 
 import { comingRenewal, monthlyPrice, monthlyTotals, renewalAfterCycleChange } from './renewals';
 import type { Subscription } from './schema';
