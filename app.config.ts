@@ -115,7 +115,7 @@ const config: ExpoConfig = {
     ],
   ],
   extra: { premiumProductId: PREMIUM_PRODUCT_ID, playLicenseKey: PLAY_LICENSE_KEY },
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
 };
 
 export default config;

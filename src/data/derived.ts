@@ -10,7 +10,7 @@ type Derive<Result> = (module: RegisteredModule, records: Records, context: Modu
 const NOTHING: readonly never[] = [];
 
 /** Derives again only when the module's own collections, those in `shared`, or the context changed. */
-export function cachedPerModule<Result>(
+function cachedPerModule<Result>(
   derive: Derive<Result>,
   shared: CollectionName[] = [],
 ): Derive<Result> {
@@ -21,7 +21,7 @@ export function cachedPerModule<Result>(
   return (module, records, context) => cacheOf(module)(module, records, context);
 }
 
-export const modulePlans = cachedPerModule(
+const modulePlans = cachedPerModule(
   (module, records, context) => module.plans?.(records, context) ?? NOTHING,
   ['completions'],
 );

@@ -20,7 +20,6 @@ const light = {
 };
 
 export type Colors = typeof light;
-export type ColorName = keyof Colors;
 export type Scheme = 'light' | 'dark';
 
 const dark: Colors = {

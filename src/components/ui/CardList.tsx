@@ -24,7 +24,7 @@ interface HeadingProps {
   action?: ReactNode;
 }
 
-export function ListHeading({ text, tone, action }: HeadingProps): ReactNode {
+function ListHeading({ text, tone, action }: HeadingProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.heading, !action && styles.bareHeading]}>

@@ -2,8 +2,8 @@ import type { PremiumRecord } from '@/data/device/premium';
 import { HOUR_MS, type Instant, MINUTE_MS } from '@/lib/dates/wallClock';
 import type { Status } from '@/lib/platform/billing/billing';
 
-export const CHECK_INTERVAL_MS = HOUR_MS;
-export const OFFLINE_ALLOWANCE_MS = 7 * 24 * HOUR_MS;
+const CHECK_INTERVAL_MS = HOUR_MS;
+const OFFLINE_ALLOWANCE_MS = 7 * 24 * HOUR_MS;
 
 /** The system corrects its clock by less than this. */
 const CLOCK_SLACK_MS = MINUTE_MS;

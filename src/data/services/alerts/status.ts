@@ -16,7 +16,7 @@ export interface AlertStatus {
   failure?: string;
 }
 
-export const initialAlertStatus: AlertStatus = {
+const initialAlertStatus: AlertStatus = {
   alarmPermissions: {},
   notificationCount: 0,
   systemAlarmCount: 0,

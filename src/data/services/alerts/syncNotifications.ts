@@ -9,10 +9,10 @@ import { type Notifier, type PendingAlert, signatureOf, TOO_LATE_MS } from '@/li
 import { changeAlertRecord } from './record';
 
 /** iOS keeps 64, and past that it may drop them all. */
-export const BUDGET = 60;
+const BUDGET = 60;
 
 /** A phone refuses a time that has passed when the call arrives, so nothing is set for sooner. */
-export const SOON_MS = 2000;
+const SOON_MS = 2000;
 
 /** No journey turns the clock back further. */
 const REMEMBERED_MS = 27 * HOUR_MS;

@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
 import { eventOf } from './device';
 import type { AlertEvent } from './notifier';
 
-export const REFILL_TASK = 'refill-alerts';
-export const ANSWER_TASK = 'answer-alert';
+const REFILL_TASK = 'refill-alerts';
+const ANSWER_TASK = 'answer-alert';
 
 const REFILL_EVERY_MINUTES = 60;
 
