@@ -10,10 +10,7 @@ type Derive<Result> = (module: RegisteredModule, records: Records, context: Modu
 const NOTHING: readonly never[] = [];
 
 /** Derives again only when the module's own collections, those in `shared`, or the context changed. */
-function cachedPerModule<Result>(
-  derive: Derive<Result>,
-  shared: CollectionName[] = [],
-): Derive<Result> {
+function cachedPerModule<Result>(derive: Derive<Result>, shared: CollectionName[] = []): Derive<Result> {
   const cacheOf = memoEach((module: RegisteredModule) => {
     const names = [...(Object.keys(module.collections) as CollectionName[]), ...shared];
     return memoLast(derive, (_, records, context) => [context, ...names.map((name) => records[name])]);
