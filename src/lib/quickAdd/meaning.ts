@@ -10,6 +10,7 @@ export type Need =
   | 'beside'
   | 'closing'
   | 'enclosed'
+  | 'outer'
   | 'timed'
   | 'repeating'
   | 'requested'

@@ -30,6 +30,7 @@ const NEEDS: Record<Need, (phrase: Phrase, all: Phrase[]) => boolean> = {
   beside: (phrase, all) => follows(phrase, all) || precedes(phrase, all),
   closing: (phrase, all) => phrase.closes || precedes(phrase, all),
   enclosed: (phrase, all) => follows(phrase, all) && NEEDS.closing(phrase, all),
+  outer: (phrase, all) => phrase.start === 0 || phrase.closes || NEEDS.beside(phrase, all),
   timed: (phrase, all) =>
     NEEDS.beside(phrase, all) ||
     (phrase.start === 0 && phrase.closes) ||

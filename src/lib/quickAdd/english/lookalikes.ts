@@ -13,12 +13,26 @@ export const lookalikes = {
     'dollars|bucks|pounds|quid|euros|cents|stars|points',
   ),
   street: anyOf('street|st|road|rd|avenue|ave|lane|boulevard|blvd|square|crescent'),
+  scripture: anyOf(
+    'genesis|exodus|leviticus|deuteronomy|psalms|proverbs|ecclesiastes|romans|corinthians|galatians',
+    'ephesians|philippians|colossians|thessalonians|hebrews|revelation|quran|surah',
+  ),
+  /** Books that are also names: "call John 3:15" is a time. */
+  namesake: anyOf(
+    'matthew|mark|luke|john|acts|james|peter|timothy|isaiah|jeremiah|daniel|joshua|samuel|ruth',
+  ),
+  viewing: anyOf('watch|rewatch|stream'),
   text: {
     ...anyOf(
       '<digits> <word> <word>? <street>',
       '<ordinal> floor|street|avenue|ave|row|page|line|attempt|try|grade|shelf|door|edition|century',
       '7 -? eleven',
       'psalm|verse|score|ratio|scale <colonTime>',
+      '<scripture> <colonTime>',
+      'read|reread|study|memorize|memorise <digits>? <namesake> <colonTime>',
+      '<viewing> <span> later',
+      '<viewing> friday the 13 th',
+      'friday the 13 th movie|movies|film|films|marathon',
       'look|looking|aim at <number>',
       'stop|drop|swing|come|pass by',
       'black|cyber|good|easter|ash|palm|shrove|pancake|super|casual|taco|mothering|blue <weekday>',

@@ -59,7 +59,8 @@ export const repeats = {
       'on|at? <dayInMonth> of <step>',
     ),
     '<adverb>': { needs: 'closing' },
-    everyday: { unit: 'day' },
+    // Amid the title it describes a thing: "buy everyday shoes".
+    everyday: { unit: 'day', needs: 'outer' },
     '<every> <part>': { unit: 'day' },
     'in the <partPlural>': { unit: 'day' },
     'every other <part>': { count: 2, unit: 'day' },
