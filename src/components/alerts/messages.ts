@@ -48,7 +48,7 @@ export const alertScreenMessages = defineMessages({
     masterSwitch: 'Hatırlatıcılar ve alarmlar',
     masterSwitchHint: 'Kapalıyken alarmlar dahil hiçbir şey çalmaz.',
     sound: 'Hatırlatıcı sesi',
-    soundHint: 'Dinlemek için birini seçin. Sistem, cihazınızın kendi sesini kullanır.',
+    soundHint: 'Dinlemek için birini seçin. “Sistem”, cihazınızın kendi sesini kullanır.',
     snoozeLength: 'Erteleme süresi',
     minutes: (count) => `${count} dk`,
     snoozeFor: (count) => `${count} dk ertele`,

@@ -13,6 +13,6 @@ export const calendarMessages = defineMessages({
     nextMonth: 'Sonraki ay',
     hasItems: 'plan var',
     addOn: (day) => `${day} için hatırlatıcı ekle`,
-    empty: 'Bu gün için bir plan yok.',
+    empty: 'Seçilen gün için bir plan yok.',
   },
 });

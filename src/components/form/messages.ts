@@ -27,7 +27,7 @@ export const formMessages = defineMessages({
     noneLeft: 'No dates are left in this series.',
   },
   tr: {
-    discardTitle: 'Değişiklikler silinsin mi?',
+    discardTitle: 'Kaydetmeden çıkılsın mı?',
     discard: 'Kaydetmeden çık',
     keepEditing: 'Düzenlemeye devam et',
     checkFields: 'Henüz kaydedilmedi.',
@@ -40,7 +40,7 @@ export const formMessages = defineMessages({
     repeat: 'Tekrar',
     frequencies: {
       none: 'Bir kez',
-      daily: 'Her gün',
+      daily: 'Günlük',
       weekly: 'Haftalık',
       monthly: 'Aylık',
       yearly: 'Yıllık',

@@ -19,7 +19,7 @@ export const moneyMessages = defineMessages({
     amount: 'Tutar',
     currency: 'Para birimi',
     currencyCode: 'Ya da üç harfli kod',
-    settingsCaption: 'Yeni kayıtlar bu para birimiyle başlar. Kur çevirisi yapılmaz.',
+    settingsCaption: 'Yeni kayıtlar bu para birimiyle başlar. Para birimleri birbirine çevrilmez.',
     faults: {
       unreadable: () => '250 veya 1.250,50 gibi bir tutar girin.',
       negative: () => 'Tutarı eksi işareti olmadan girin.',

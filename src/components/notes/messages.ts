@@ -68,7 +68,7 @@ export const notesMessages = defineMessages({
     share: 'Paylaş',
     copied: 'Not kopyalandı. İstediğiniz yere yapıştırabilirsiniz.',
     remindMe: 'Bana hatırlat',
-    revert: 'Açıldığı haline döndür',
+    revert: 'Açıldığı hâline döndür',
     titleField: 'Başlık',
     bodyField: 'Not metni',
     bodyHint: 'Yazmaya başlayın',

@@ -27,7 +27,7 @@ export const subscriptionMessages = defineMessages({
     name: 'Ad',
     price: 'Ücret',
     cycle: 'Ödeme dönemi',
-    nextRenewal: 'Sonraki yenileme',
+    nextRenewal: 'Sıradaki yenileme',
     active: 'Etkin',
     activeCaption: 'Toplama dahil edilir, her yenilemeden 2 gün önce hatırlatılır.',
     paused: 'Duraklatılanlar',

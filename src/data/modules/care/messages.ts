@@ -22,8 +22,8 @@ export const careMessages = defineMessages({
   tr: {
     tasksDue: () => 'bekleyen görev',
     noSubjects: 'Henüz hayvan ya da bitki yok',
-    noSubjectsHint: 'Önce birini, sonra ihtiyaç duyduğu bakımı ekleyin.',
-    name: 'Adı',
+    noSubjectsHint: 'Hayvanınızı ya da bitkinizi, ardından bakım görevlerini ekleyin.',
+    name: 'Ad',
     kind: 'Tür',
     kinds: { pet: 'Evcil hayvan', plant: 'Bitki' },
     editSubject: (name) => `Düzenle: ${name}`,

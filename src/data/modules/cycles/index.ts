@@ -13,7 +13,7 @@ export const cyclesModule = defineModule({
   href: '/womens-health',
   collections: {
     cycleEntries: defineCollection({
-      label: { en: 'Periods', tr: 'Regl kayıtları' },
+      label: { en: 'Periods', tr: 'Regl dönemleri' },
       schema: () => cycleEntrySchema,
     }),
   },

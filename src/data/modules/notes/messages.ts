@@ -15,7 +15,7 @@ export const noteMessages = defineMessages({
     tileCaption: () => 'not',
     trashed: (title) => `Çöp kutusuna taşındı: ${title}`,
     restored: (title) => `Geri yüklendi: ${title}`,
-    reverted: 'Not, açtığınız haline döndü.',
+    reverted: 'Not, açıldığı hâline döndürüldü.',
     refused: (limit) =>
       `Metin ${limit.toLocaleString('tr')} karakteri aşacağı için eklenmedi. Parçalara bölüp ayrı notlara yapıştırın.`,
   },
