@@ -168,6 +168,34 @@ test('a link opens after the unlock, and unsaved input outlives the lock', async
   await expect(page.getByTestId('field-title')).toHaveValue('Half a thought');
 });
 
+test('a line left in quick add outlives the lock, and holds no other screen open', async ({ page }) => {
+  const sensor = await turnLockOn(page);
+  await page.getByTestId('tab-dashboard').click();
+  await page.getByTestId('quick-add-input').fill('Half a line');
+  await page.getByTestId('open-reminders').click();
+  await sensor.accepts(false);
+  await leaveFor(page, 61);
+  await expectLocked(page);
+  await unlock(page, sensor);
+  await expect(page).toHaveURL('/');
+  await expect(page.getByTestId('quick-add-input')).toHaveValue('Half a line');
+});
+
+test('a draft left by the browser’s Back under the lock is offered after the unlock', async ({ page }) => {
+  const sensor = await turnLockOn(page);
+  await page.getByTestId('tab-dashboard').click();
+  await page.getByTestId('empty-add').click();
+  await page.getByTestId('add-reminder').click();
+  await page.getByTestId('field-title').fill('Half a thought');
+  await sensor.accepts(false);
+  await leaveFor(page, 61);
+  await page.goBack();
+  await expectLocked(page);
+  await unlock(page, sensor);
+  await page.getByTestId('dialog-cancel').click();
+  await expect(page.getByTestId('field-title')).toHaveValue('Half a thought');
+});
+
 test('an alarm can be snoozed and dismissed while locked, and leads nowhere else', async ({ page }) => {
   const alarm = { id: data.reminders[0].id, title: 'Oven', kind: 'alarm', startAt: '2027-01-06T10:30' };
   await restore(page, backupOf({ reminders: [{ ...alarm, createdAt: NOW, updatedAt: NOW }] }));

@@ -47,6 +47,32 @@ test('closing an editor with changes asks first', async ({ page }) => {
   await expectSummary(page, 0, 0);
 });
 
+test('the browser’s Back asks too, and leaves no draft for the next editor', async ({ page }) => {
+  await page.goto('/');
+  await page.getByTestId('empty-add').click();
+  await page.getByTestId('add-alarm').click();
+  await page.getByTestId('field-title').fill('Half a thought');
+  await page.goBack();
+  await page.getByTestId('dialog-cancel').click();
+  await expect(page.getByTestId('field-title')).toHaveValue('Half a thought');
+  await expect(page).toHaveURL(/kind=alarm/);
+  await page.goBack();
+  await page.getByTestId('dialog-confirm').click();
+  await page.getByTestId('empty-add').click();
+  await page.getByTestId('add-alarm').click();
+  await expect(page.getByTestId('field-title')).toHaveValue('');
+});
+
+test('the browser asks before a reload loses an editor’s changes', async ({ page }) => {
+  await page.goto('/reminders/edit');
+  await page.getByTestId('field-title').click();
+  await page.keyboard.type('Half a thought');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(page.getByTestId('field-title')).toHaveValue('Half a thought');
+});
+
 test('a new alarm at a time that has passed goes to tomorrow', async ({ page }) => {
   await page.goto('/reminders/edit?kind=alarm');
   await page.getByTestId('field-title').fill('Wake up');

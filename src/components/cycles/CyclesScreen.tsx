@@ -23,7 +23,7 @@ const openEditor = (id?: string): void => router.push({ pathname: '/womens-healt
 
 function Figure({ label, value, testID }: Record<'label' | 'value' | 'testID', string>): ReactNode {
   return (
-    <View accessible testID={testID}>
+    <View accessible style={styles.figure} testID={testID}>
       <AppText variant="label" tone="textSecond">
         {label}
       </AppText>
@@ -88,4 +88,5 @@ export function CyclesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.md },
+  figure: { maxWidth: '100%' },
 });

@@ -1,22 +1,22 @@
-import { type Href, router, useNavigation } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { AlertsBanner } from '@/components/alerts/AlertsBanner';
 import { useTexts } from '@/components/hooks/context';
 import { goBack } from '@/components/hooks/navigation';
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/dialogs';
 import { useLayout } from '@/components/ui/layout';
 import { askForAlertPermission } from '@/data/services/alerts/permission';
-import { dropDraft, useDrafts } from '@/data/services/drafts';
+import { dropDraft } from '@/data/services/drafts';
 import { reportFailure } from '@/data/services/notices';
 import { commonMessages } from '@/lib/i18n/common';
 
 import { FieldError } from './Field';
 import { formMessages } from './messages';
 import { Sheet } from './Sheet';
+import { useDiscardGuard } from './useDiscardGuard';
 import type { Form } from './useForm';
 
 /** `false` keeps the editor open, as when the user cancelled a question. */
@@ -34,23 +34,6 @@ interface Props<Values> {
   children: ReactNode;
 }
 
-function useAskBeforeDiscarding(key: string): void {
-  const t = useTexts(formMessages);
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', async (event) => {
-        if (!useDrafts.getState()[key]) return;
-        event.preventDefault();
-        if (await confirm({ title: t.discardTitle, confirmLabel: t.discard, cancelLabel: t.keepEditing })) {
-          dropDraft(key);
-          navigation.dispatch(event.data.action);
-        }
-      }),
-    [key, navigation, t],
-  );
-}
-
 export function EditorFrame<Values>({
   title,
   form,
@@ -65,7 +48,7 @@ export function EditorFrame<Values>({
   const common = useTexts(commonMessages);
   // A second tap on Save must not save twice.
   const isFinishing = useRef(false);
-  useAskBeforeDiscarding(form.key);
+  useDiscardGuard(form.key);
 
   const finish = async (action: () => Outcome): Promise<boolean> => {
     if (isFinishing.current) return false;

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { TABS } from '@/components/shell/TabBar';
 import type { Access } from '@/data/lock/machine';
 import { useDestination } from '@/data/services/destination';
-import { hasUnsavedInput } from '@/data/services/drafts';
+import { hasEditorInput } from '@/data/services/drafts';
 import { onAccessChange } from '@/data/services/lock/session';
 import { newId } from '@/lib/platform/ids';
 
@@ -20,7 +20,7 @@ function returnToTabs(navigation: Navigation, hasErrand: boolean): void {
   const current = findFocusedRoute(root);
   if (!current) return;
   const isTab = TABS.some(({ route }) => route === current.name);
-  if (!isTab && (hasErrand || hasUnsavedInput())) return;
+  if (!isTab && (hasErrand || hasEditorInput())) return;
 
   // The tabs are about to unmount and forget their choice, so a linked tab is written into a new route.
   // Their clean-up would also undo a reset to a partial state, hence the whole stack.

@@ -34,7 +34,9 @@ function NewReminder({ day = '', kind, sourceModule, sourceId }: Params): ReactN
     const about = source && { title: source.title, sourceModule, sourceId };
     return { kind: 'reminder', title: '', startAt: isDay(day) ? day : today, ...about };
   });
-  const form = useForm({ key: NEW_REMINDER_DRAFT, initial, check });
+  // A link can open one new reminder over another, and each keeps its own draft.
+  const key = [NEW_REMINDER_DRAFT, day, kind, sourceId].filter(Boolean).join(':');
+  const form = useForm({ key, initial, check });
   return (
     <EditorFrame
       title={t.kinds[form.values.kind]}

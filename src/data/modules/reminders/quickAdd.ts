@@ -1,6 +1,6 @@
 import { askForAlertPermission } from '@/data/services/alerts/permission';
 import { currentContext } from '@/data/services/context';
-import { dropDraft, keepDraft, useDrafts } from '@/data/services/drafts';
+import { dropDraft, inlineKey, keepDraft, useDrafts } from '@/data/services/drafts';
 import { reportFailure } from '@/data/services/notices';
 import { localPlannedAt, plannedTime } from '@/lib/dates/wallClock';
 import { defineMessages, type Language } from '@/lib/i18n/messages';
@@ -28,7 +28,7 @@ const messages = defineMessages({
   },
 });
 
-const DRAFT = 'quickAdd';
+const DRAFT = inlineKey('quickAdd');
 
 /** The line being typed, and the phrases whose chips were removed. */
 export interface QuickAddLine {

@@ -1,0 +1,57 @@
+import { type Href, router, useNavigation, useNavigationContainerRef, useRoute } from 'expo-router';
+import { useEffect } from 'react';
+
+import { confirm } from '@/components/ui/dialogs';
+import { currentTexts } from '@/data/services/context';
+import { dropDraft, keepDraft, useDrafts } from '@/data/services/drafts';
+import { warnBeforeUnload } from '@/lib/platform/unload';
+
+import { formMessages } from './messages';
+
+function confirmDiscard(): Promise<boolean> {
+  const t = currentTexts(formMessages);
+  return confirm({ title: t.discardTitle, confirmLabel: t.discard, cancelLabel: t.keepEditing });
+}
+
+/** The draft is set aside while the question is open, so that no other editor can pick it up. */
+async function offerToReopen(key: string, editor: Href): Promise<void> {
+  const draft = useDrafts.getState()[key];
+  if (!draft) return;
+  dropDraft(key);
+  if (await confirmDiscard()) return;
+  keepDraft(key, draft);
+  router.navigate(editor);
+}
+
+/** Asks before an editor's draft is lost, however the editor is left. */
+export function useDiscardGuard(key: string): void {
+  const navigation = useNavigation();
+  const container = useNavigationContainerRef();
+  const route = useRoute();
+  const hasDraft = useDrafts((drafts) => drafts[key] !== undefined);
+
+  useEffect(() => (hasDraft ? warnBeforeUnload() : undefined), [hasDraft]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async (event) => {
+        if (!useDrafts.getState()[key]) return;
+        event.preventDefault();
+        if (await confirmDiscard()) {
+          dropDraft(key);
+          navigation.dispatch(event.data.action);
+        }
+      }),
+    [key, navigation],
+  );
+
+  // A browser's Back cannot be prevented, so the question follows it. This listener ends with
+  // the route and not with the component, which the lock unmounts.
+  useEffect(() => {
+    const stop = container.addListener('state', () => {
+      if (navigation.getState()?.routes.some((open) => open.key === route.key)) return;
+      stop();
+      void offerToReopen(key, { pathname: `/${route.name}`, params: route.params } as Href);
+    });
+  }, [key, navigation, container, route]);
+}
