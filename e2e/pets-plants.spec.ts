@@ -22,6 +22,16 @@ test('a care task is added, edited, deleted and brought back', async ({ page }) 
   });
 });
 
+test('a task that is due is ticked on its pet’s page', async ({ page }) => {
+  await addRecord(page, { name: 'Tekir' });
+  await addRecord(page, {});
+  await page.getByTestId('care-task-tick').click();
+  await expect(page.getByTestId('care-task-row')).toContainText('Tomorrow');
+  await expect(page.getByTestId('care-task-tick')).toHaveCount(0);
+  await page.getByTestId('undo').click();
+  await expect(page.getByTestId('care-task-row')).toContainText('Today');
+});
+
 test('a care task begun on the dashboard asks whose it is', async ({ page }) => {
   await addRecord(page, { name: 'Tekir' });
   await page.getByTestId('back').filter({ visible: true }).click();

@@ -5,28 +5,44 @@ import type { ReactNode } from 'react';
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { useRouteRecord } from '@/components/hooks/useRouteRecord';
 import { IconButton } from '@/components/ui/Button';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { glyphs } from '@/components/ui/glyphs';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
+import { completeOccurrence } from '@/data/agenda/actions';
 import { careModule } from '@/data/modules/care';
 import { describeDue, type DueTask } from '@/data/modules/care/due';
 import { subjectEditor, taskEditor } from '@/data/modules/care/links';
 import { careMessages } from '@/data/modules/care/messages';
 import type { CareSubject } from '@/data/modules/care/schema';
 import { actionName } from '@/data/modules/care/tasks';
+import { commonMessages } from '@/lib/i18n/common';
 import { describeRepeat } from '@/lib/recurrence/describe';
 
 import { useDueTasks } from './useDueTasks';
 
 function TaskRow({ due }: { due: DueTask }): ReactNode {
   const context = useModuleContext();
-  const { id, action, repeat, nextDue } = due.task;
+  const { done } = useTexts(commonMessages);
+  const { task, waiting } = due;
+  const { id, action, repeat, nextDue } = task;
+  const title = actionName(action, context.locale.language);
   return (
     <Row
-      title={actionName(action, context.locale.language)}
+      title={title}
       caption={describeRepeat(repeat, nextDue, context.locale)}
       value={describeDue(due, context)}
       valueTone={due.isOverdue ? 'olive' : 'textSecond'}
+      trailing={
+        waiting && (
+          <CheckMark
+            label={`${done}: ${title}`}
+            checked={false}
+            onPress={() => completeOccurrence(waiting, new Date())}
+            testID="care-task-tick"
+          />
+        )
+      }
       onPress={() => router.push(taskEditor({ id }))}
       testID="care-task-row"
     />

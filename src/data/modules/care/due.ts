@@ -1,6 +1,6 @@
 import { outcomesOf } from '@/data/agenda/completions';
 import { agendaMessages } from '@/data/agenda/messages';
-import { overdueItems } from '@/data/agenda/missed';
+import { type AgendaItem, overdueItems } from '@/data/agenda/missed';
 import { nextOpen, openOn } from '@/data/agenda/occurrences';
 import type { Plan } from '@/data/agenda/plan';
 import type { ModuleContext } from '@/data/module';
@@ -17,14 +17,12 @@ export interface DueTask {
   /** The missed day that still waits for a tick, or else the next one. */
   day: Day;
   isOverdue: boolean;
+  /** What a tick completes, if the task is missed or due today. */
+  waiting?: AgendaItem;
 }
 
 export const isDue = (plan: Plan, today: Day): boolean =>
   openOn(plan, today) !== undefined || overdueItems(plan, today).length > 0;
-
-function dueDayOf(plan: Plan, today: Day): Day {
-  return (overdueItems(plan, today)[0] ?? nextOpen(plan, today))?.dueDay ?? LAST_DAY;
-}
 
 /** One pet's or plant's tasks, the most pressing first. */
 export function dueTasksOf(
@@ -34,8 +32,10 @@ export function dueTasksOf(
 ): DueTask[] {
   const planOf = plannerFor(subject, locale.language);
   const tasks = tasksOf(careTasks, subject.id).map((task) => {
-    const day = dueDayOf(planOf(task, outcomesOf(completions, task.id)), today);
-    return { id: task.id, task, day, isOverdue: day < today };
+    const plan = planOf(task, outcomesOf(completions, task.id));
+    const next = overdueItems(plan, today)[0] ?? nextOpen(plan, today);
+    const day = next?.dueDay ?? LAST_DAY;
+    return { id: task.id, task, day, isOverdue: day < today, waiting: day <= today ? next : undefined };
   });
   return sortedBy(tasks, ({ day }) => day);
 }
