@@ -35,7 +35,8 @@ export function useDiscardGuard(key: string): void {
   useEffect(
     () =>
       navigation.addListener('beforeRemove', async (event) => {
-        if (!useDrafts.getState()[key]) return;
+        // A reset is a browser's Back. Its address has changed already, so it is let through.
+        if (event.data.action.type === 'RESET' || !useDrafts.getState()[key]) return;
         event.preventDefault();
         if (await confirmDiscard()) {
           dropDraft(key);
@@ -45,7 +46,7 @@ export function useDiscardGuard(key: string): void {
     [key, navigation],
   );
 
-  // A browser's Back cannot be prevented, so the question follows it. This listener ends with
+  // After a browser's Back, the question follows. This listener ends with
   // the route and not with the component, which the lock unmounts.
   useEffect(() => {
     const stop = container.addListener('state', () => {
