@@ -63,12 +63,12 @@ test('the browser’s Back asks too, and leaves no draft for the next editor', a
   await expect(page.getByTestId('field-title')).toHaveValue('');
 });
 
-test('the browser asks before a reload loses an editor’s changes', async ({ page }) => {
+test('the browser asks before closing the tab loses an editor’s changes', async ({ page }) => {
   await page.goto('/reminders/edit');
   await page.getByTestId('field-title').click();
   await page.keyboard.type('Half a thought');
   const asked = page.waitForEvent('dialog');
-  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await page.close({ runBeforeUnload: true });
   await (await asked).dismiss();
   await expect(page.getByTestId('field-title')).toHaveValue('Half a thought');
 });
@@ -133,6 +133,7 @@ test('one occurrence moves by an hour, to a chosen time, and to tomorrow', async
 test('a series pauses until a date', async ({ page }) => {
   await startWithReminders(page, swimming);
   await choose(page, 'pause');
+  await expect(page.getByRole('radio')).toHaveText(['Tomorrow', 'In a week']);
   await pick(page, 'until', '2027-01-20');
   await save(page);
   await expectDots(page, [4, 20, 25, 27]);

@@ -62,11 +62,12 @@ function PickerRow<Value extends string | undefined>(props: PickerRowProps<Value
   );
 }
 
-/** `past` suits dates that have already happened. */
+/** `past` suits dates that have already happened, and `future` those that cannot be today. */
 export function DateField<Value extends Day | undefined>({
   past,
+  future,
   ...props
-}: Props<Value> & { past?: boolean }): ReactNode {
+}: Props<Value> & { past?: boolean; future?: boolean }): ReactNode {
   const t = useTexts(formMessages);
   const common = useTexts(commonMessages);
   const { today, locale } = useModuleContext();
@@ -80,7 +81,7 @@ export function DateField<Value extends Day | undefined>({
     <PickerRow
       {...props}
       mode="date"
-      shortcuts={[{ value: today, label: common.today }, ...others]}
+      shortcuts={future ? others : [{ value: today, label: common.today }, ...others]}
       emptyLabel={common.none}
       format={(day) => formatRelativeDay(day, today, locale)}
     />

@@ -49,6 +49,7 @@ export function TextField({ label, value = '', onChange, error, ...rest }: TextF
 /** The large first field of an editor. Its label is its placeholder. */
 export function TitleField({ label, value = '', onChange, error, ...rest }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Field error={error}>
       <Input
@@ -56,7 +57,9 @@ export function TitleField({ label, value = '', onChange, error, ...rest }: Text
         placeholder={label}
         value={value}
         onChangeText={onChange}
-        style={styles.title}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.title, isFocused && styles.focusedTitle]}
         {...rest}
       />
     </Field>
@@ -109,5 +112,9 @@ const useStyles = themedStyles(({ colors }) => ({
     fontWeight: typography.titleField.fontWeight,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
+    // The line shows the focus. A browser's ring would cut through the first letter.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
+  focusedTitle: { borderBottomColor: colors.blue },
 }));

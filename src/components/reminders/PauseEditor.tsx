@@ -24,7 +24,7 @@ function PauseForm({ reminder }: Target): ReactNode {
   return (
     <EditorFrame title={t.pause} form={form} onSave={({ until }) => pauseSeries(reminder, until, new Date())}>
       <AppText variant="strong">{reminder.title}</AppText>
-      <DateField label={t.resumesOn} startsOpen {...form.field('until')} />
+      <DateField label={t.resumesOn} future startsOpen {...form.field('until')} />
       <AppText tone="textSecond">{t.pauseHint}</AppText>
     </EditorFrame>
   );

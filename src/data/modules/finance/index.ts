@@ -10,7 +10,7 @@ import { financeEntries } from './search';
 
 const dueSoon: Localized<(count: number) => string> = {
   en: (count) => `${count === 1 ? 'bill' : 'bills'} to pay within 7 days`,
-  tr: () => 'fatura 7 gün içinde ödenecek',
+  tr: () => '7 gün içinde ödenecek fatura',
 };
 
 export const financeModule = defineModule({

@@ -12,7 +12,7 @@ export const noteMessages = defineMessages({
   },
   tr: {
     untitled: 'Başlıksız not',
-    tileCaption: () => 'not',
+    tileCaption: () => 'kayıtlı not',
     trashed: (title) => `Çöp kutusuna taşındı: ${title}`,
     restored: (title) => `Geri yüklendi: ${title}`,
     reverted: 'Not, açıldığı hâline döndürüldü.',

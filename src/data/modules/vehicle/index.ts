@@ -8,7 +8,7 @@ import { comingServices, isDue } from './services';
 
 const servicesDue: Localized<(count: number) => string> = {
   en: (count) => (count === 1 ? 'service due' : 'services due'),
-  tr: () => 'bakımın zamanı geldi',
+  tr: () => 'zamanı gelen bakım',
 };
 
 const vehicleEntry = memoEach(({ id, name, plate }: Vehicle): SearchEntry => ({
