@@ -1,6 +1,7 @@
-import { type Href, router, useNavigation, useNavigationContainerRef, useRoute } from 'expo-router';
+import { type Href, router, useNavigation, useRoute } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useOnRouteClosed } from '@/components/hooks/useOnRouteClosed';
 import { confirm } from '@/components/ui/dialogs';
 import { currentTexts } from '@/data/services/context';
 import { dropDraft, keepDraft, useDrafts } from '@/data/services/drafts';
@@ -26,7 +27,6 @@ async function offerToReopen(key: string, editor: Href): Promise<void> {
 /** Asks before an editor's draft is lost, however the editor is left. */
 export function useDiscardGuard(key: string): void {
   const navigation = useNavigation();
-  const container = useNavigationContainerRef();
   const route = useRoute();
   const hasDraft = useDrafts((drafts) => drafts[key] !== undefined);
 
@@ -46,13 +46,8 @@ export function useDiscardGuard(key: string): void {
     [key, navigation],
   );
 
-  // After a browser's Back, the question follows. This listener ends with
-  // the route and not with the component, which the lock unmounts.
-  useEffect(() => {
-    const stop = container.addListener('state', () => {
-      if (navigation.getState()?.routes.some((open) => open.key === route.key)) return;
-      stop();
-      void offerToReopen(key, { pathname: `/${route.name}`, params: route.params } as Href);
-    });
-  }, [key, navigation, container, route]);
+  // After a browser's Back, the question follows.
+  useOnRouteClosed(
+    () => void offerToReopen(key, { pathname: `/${route.name}`, params: route.params } as Href),
+  );
 }

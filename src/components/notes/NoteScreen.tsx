@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams, useNavigation, useRoute } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import FileX from 'lucide-react-native/icons/file-x';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
@@ -15,6 +15,7 @@ import { formMessages } from '@/components/form/messages';
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { useKeyboardCover } from '@/components/hooks/keyboard';
 import { goBack } from '@/components/hooks/navigation';
+import { useOnRouteClosed } from '@/components/hooks/useOnRouteClosed';
 import { AppText } from '@/components/ui/AppText';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -120,18 +121,6 @@ function Status({ body, updatedAt }: { body: string; updatedAt?: string }): Reac
   );
 }
 
-/** The lock unmounts the screen too, but leaves its route. `beforeRemove` would miss a browser's Back. */
-function useCloseOnLeaving(id: string): void {
-  const navigation = useNavigation();
-  const { key } = useRoute();
-  useEffect(
-    () => () => {
-      if (!navigation.getState()?.routes.some((route) => route.key === key)) closeNote(id);
-    },
-    [navigation, key, id],
-  );
-}
-
 function Editor({ id, isNew }: { id: string; isNew: boolean }): ReactNode {
   const layout = useLayout();
   const t = useTexts(notesMessages);
@@ -145,7 +134,7 @@ function Editor({ id, isNew }: { id: string; isNew: boolean }): ReactNode {
   const isStored = note !== undefined;
   const continuations = draft.continuationIds.length;
 
-  useCloseOnLeaving(id);
+  useOnRouteClosed(() => closeNote(id));
   // With its id in the route, a new note is found again after the lock or a reload.
   useEffect(() => {
     if (isNew && isStored) router.setParams({ id });

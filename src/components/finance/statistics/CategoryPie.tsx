@@ -58,7 +58,7 @@ export function CategoryPie({
           }))}
           radius={RADIUS}
           showText
-          showTextBackground
+          showTextBackground={slices.length > 1}
           labelsPosition="outward"
           textSize={typography.caption.fontSize}
           textColor={colors.text}
