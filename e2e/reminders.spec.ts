@@ -63,14 +63,13 @@ test('the browser’s Back asks too, and leaves no draft for the next editor', a
   await expect(page.getByTestId('field-title')).toHaveValue('');
 });
 
-test('the browser asks before closing the tab loses an editor’s changes', async ({ page }) => {
+test('an editor with changes objects to the page being unloaded', async ({ page }) => {
   await page.goto('/reminders/edit');
-  await page.getByTestId('field-title').click();
-  await page.keyboard.type('Half a thought');
-  const asked = page.waitForEvent('dialog');
-  await page.close({ runBeforeUnload: true });
-  await (await asked).dismiss();
-  await expect(page.getByTestId('field-title')).toHaveValue('Half a thought');
+  const objects = () => page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+  await page.getByTestId('field-title').fill('Half a thought');
+  await expect.poll(objects).toBe(true);
+  await save(page);
+  await expect.poll(objects).toBe(false);
 });
 
 test('a new alarm at a time that has passed goes to tomorrow', async ({ page }) => {
