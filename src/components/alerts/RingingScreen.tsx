@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale, useTexts } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
-import { Backdrop } from '@/components/ui/Backdrop';
+import { Sunlight } from '@/components/ui/Sunlight';
 import { Button } from '@/components/ui/Button';
 import { IconWell } from '@/components/ui/EmptyState';
 import type { Occurrence } from '@/data/agenda/plan';
@@ -71,7 +71,7 @@ export function RingingScreen({ occurrence, waiting }: Props): ReactNode {
       style={StyleSheet.absoluteFill}
       testID="alarm-ringing"
     >
-      <Backdrop />
+      <Sunlight />
       <View style={[styles.column, { paddingTop: top + space.lg, paddingBottom: bottom + space.xl }]}>
         <ScrollView contentContainerStyle={styles.subject} tabIndex={0}>
           <IconWell icon={AlarmClock} />

@@ -17,7 +17,7 @@ import { useClock } from '@/data/services/clock';
 import type { Day } from '@/lib/dates/days';
 import { formatDay } from '@/lib/dates/format';
 
-import { addReminderOn } from './DayCell';
+import { addReminderOn } from './DayButton';
 import { calendarMessages } from './messages';
 import { MonthCard } from './MonthCard';
 

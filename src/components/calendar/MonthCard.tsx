@@ -16,7 +16,7 @@ import { commonMessages } from '@/lib/i18n/common';
 import { themedStyles } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 
-import { DayCell } from './DayCell';
+import { DayButton } from './DayButton';
 import { calendarMessages } from './messages';
 import { SwipeArea } from './SwipeArea';
 
@@ -90,7 +90,7 @@ export function MonthCard({ selected, onSelect }: { selected: Day; onSelect(day:
             <View key={row} style={styles.week}>
               {week.map((day, place) =>
                 day ? (
-                  <DayCell
+                  <DayButton
                     key={place}
                     day={day}
                     isToday={day === today}

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLayout } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/Overlay';
-import { UndoBar } from '@/components/ui/UndoBar';
+import { NoticeBar } from '@/components/ui/NoticeBar';
 import { dismissNotice } from '@/data/services/notices';
 import { commonMessages } from '@/lib/i18n/common';
 import { interceptBackKey } from '@/lib/platform/backKey';
@@ -50,7 +50,7 @@ export function Sheet({ title, footer, children }: Props): ReactNode {
         {children}
       </ScrollView>
       <View style={[layout.column, styles.footer]}>
-        {isFocused && <UndoBar />}
+        {isFocused && <NoticeBar />}
         {footer}
       </View>
     </Overlay>

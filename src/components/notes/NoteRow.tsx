@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useModuleContext, useTexts } from '@/components/hooks/context';
-import { Highlighted } from '@/components/search/Highlighted';
+import { MarkedText } from '@/components/search/MarkedText';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { ask } from '@/components/ui/dialogs';
@@ -93,11 +93,11 @@ export function NoteRow({ note, words }: { note: Note; words: Words }): ReactNod
       <View style={styles.row} testID="note-row">
         <Touchable feedback="dim" onPress={() => router.push(entry.href)} style={styles.main}>
           <AppText variant="subheading" numberOfLines={words.length > 0 ? undefined : 2}>
-            <Highlighted text={title} words={words} emphasis="underline" />
+            <MarkedText text={title} words={words} emphasis="underline" />
           </AppText>
           {preview ? (
             <AppText variant="caption" tone="textSecond" numberOfLines={words.length > 0 ? 2 : 1}>
-              <Highlighted text={preview} words={words} />
+              <MarkedText text={preview} words={words} />
             </AppText>
           ) : null}
           <Details note={note} />

@@ -12,7 +12,7 @@ import { CardList, section } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { findNotes, groupNotes, keptNotes, noteEntries } from '@/data/modules/notes/list';
+import { findNotes, notesByAge, keptNotes, noteEntries } from '@/data/modules/notes/list';
 import { warmIndex } from '@/data/search/find';
 import { wordsOf } from '@/lib/text/match';
 
@@ -36,7 +36,7 @@ export function NotesScreen(): ReactNode {
   const found = words.length > 0 ? findNotes(notes, words) : undefined;
   const rows = found
     ? section(t.found(found.length), inSlots('found', found), { key: 'found' })
-    : groupNotes(notes, today).flatMap(([name, group]) =>
+    : notesByAge(notes, today).flatMap(([name, group]) =>
         section(
           t.groups[name],
           group.map((note) => ({ key: note.id, hit: note })),

@@ -8,7 +8,7 @@ import { ask, confirm } from '@/components/ui/dialogs';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
 import { deleteForGood, restoreNote } from '@/data/modules/notes/actions';
-import { daysLeftInTrash, entryOf, TRASH_DAYS, trashedNotes } from '@/data/modules/notes/list';
+import { daysLeftInTrash, entryOf, TRASH_DAYS, notesInTrash } from '@/data/modules/notes/list';
 import { noteMessages } from '@/data/modules/notes/messages';
 import type { Note } from '@/data/modules/notes/schema';
 import { currentTexts } from '@/data/services/context';
@@ -61,7 +61,7 @@ function TrashRow({ note }: { note: Note }): ReactNode {
 
 export function TrashScreen(): ReactNode {
   const t = useTexts(notesMessages);
-  const notes = trashedNotes(useStore((state) => state.notes));
+  const notes = notesInTrash(useStore((state) => state.notes));
   const hint = t.trashHint(TRASH_DAYS);
   return (
     <ListScreen

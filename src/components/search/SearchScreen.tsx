@@ -22,7 +22,7 @@ import { caption } from '@/lib/i18n/messages';
 import { type Words, wordsOf } from '@/lib/text/match';
 import { space } from '@/theme/tokens';
 
-import { Highlighted } from './Highlighted';
+import { MarkedText } from './MarkedText';
 import { searchMessages } from './messages';
 import { inSlots, useTopRowsFirst } from './resultRows';
 import { NothingFound, SearchField } from './SearchField';
@@ -41,11 +41,11 @@ function Result({ entry, words }: { entry: SearchEntry; words: Words }): ReactNo
       <Icon icon={glyphs[entry.glyph]} />
       <View style={layout.fill}>
         <AppText>
-          <Highlighted text={entry.title} words={words} />
+          <MarkedText text={entry.title} words={words} />
         </AppText>
         {snippet ? (
           <AppText variant="caption" tone="textSecond" numberOfLines={2}>
-            <Highlighted text={snippet} words={words} />
+            <MarkedText text={snippet} words={words} />
           </AppText>
         ) : null}
       </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Backdrop } from '@/components/ui/Backdrop';
+import { Sunlight } from '@/components/ui/Sunlight';
 import { useLayout } from '@/components/ui/layout';
 
 import { TabNavigator } from './TabNavigator';
@@ -9,7 +9,7 @@ import { TabNavigator } from './TabNavigator';
 export function AppTabs(): ReactNode {
   return (
     <View style={useLayout().fill}>
-      <Backdrop />
+      <Sunlight />
       <TabNavigator />
     </View>
   );

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { Backdrop } from './Backdrop';
+import { Sunlight } from './Sunlight';
 import { IconWell } from './EmptyState';
 import type { LucideIcon } from './Icon';
 
@@ -22,7 +22,7 @@ export function Curtain({ icon, title, message, children, testID }: Props): Reac
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, { paddingTop: top, paddingBottom: bottom }]} testID={testID}>
-      <Backdrop />
+      <Sunlight />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.well}>
           <IconWell icon={icon} />

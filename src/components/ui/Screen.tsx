@@ -7,9 +7,9 @@ import { StorageBanner } from '@/components/backup/StorageBanner';
 import { useBottomMargin } from '@/components/hooks/keyboard';
 import { space } from '@/theme/tokens';
 
-import { Backdrop } from './Backdrop';
+import { Sunlight } from './Sunlight';
 import { useLayout } from './layout';
-import { UndoBar } from './UndoBar';
+import { NoticeBar } from './NoticeBar';
 
 interface ScreenProps {
   /** The tabs' frame draws the backdrop and keeps clear of the home bar. */
@@ -30,11 +30,11 @@ export function Screen({ inTabs, footer, children, testID }: ScreenProps): React
       style={[layout.fill, { paddingTop: top, paddingBottom: inTabs ? space.sm : bottom }]}
       testID={testID}
     >
-      {!inTabs && <Backdrop />}
+      {!inTabs && <Sunlight />}
       <View style={layout.fill}>{children}</View>
       <View style={layout.column}>
         {isFocused && <StorageBanner />}
-        {isFocused && <UndoBar />}
+        {isFocused && <NoticeBar />}
         {footer}
       </View>
     </View>

@@ -1,6 +1,6 @@
-import { parseQuickAdd } from './parse';
+import { interpretLine } from './parse';
 
-const parse = (line: string) => parseQuickAdd(line, { now: new Date('2027-01-06T10:00') });
+const parse = (line: string) => interpretLine(line, { now: new Date('2027-01-06T10:00') });
 
 test.each([
   'buy everyday shoes',

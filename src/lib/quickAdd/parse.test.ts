@@ -3,11 +3,11 @@ import { travelTo } from '@test/zones';
 
 import { fold } from '@/lib/text/fold';
 
-import { parseQuickAdd, type QuickAdd } from './parse';
+import { interpretLine, type QuickAdd } from './parse';
 
 const at = (local: string) => new Date(local);
 const parse = (line: string, options = {}) =>
-  parseQuickAdd(line, { now: at('2027-01-06T10:00'), ...options });
+  interpretLine(line, { now: at('2027-01-06T10:00'), ...options });
 
 function repeatColumn({ repeat, endDate }: QuickAdd) {
   if (!repeat) return '-';

@@ -61,7 +61,7 @@ function understand(
 }
 
 /** Reads one line, in Turkish or English or both. Every word ends up in the title or in a chip. */
-export function parseQuickAdd(line: string, options: QuickAddOptions): QuickAdd {
+export function interpretLine(line: string, options: QuickAddOptions): QuickAdd {
   if (line.length > LINE_LIMIT) {
     return { title: line.trim(), kind: 'reminder', startAt: localDay(options.now), chips: [] };
   }

@@ -9,7 +9,7 @@ import { nextSeriesDay } from '@/lib/recurrence/series';
 import { english } from './english';
 import { compileGrammar } from './grammar';
 import { NUMERALS } from './numerals';
-import { LINE_LIMIT, parseQuickAdd } from './parse';
+import { LINE_LIMIT, interpretLine } from './parse';
 import { turkish } from './turkish';
 
 const RUNS = { seed: 7, numRuns: 1500 };
@@ -30,7 +30,7 @@ const wordsOf = (text: string) => text.split(/[\s,;:.–—-]+/).filter(Boolean)
 test('any line gives a schedule that can be stored, and that begins on a day of its series', () => {
   fc.assert(
     fc.property(line, now, (text, now) => {
-      const { startAt, repeat, endDate } = parseQuickAdd(text, { now });
+      const { startAt, repeat, endDate } = interpretLine(text, { now });
       const start = plannedDay(startAt);
       expect(isPlannedAt(startAt)).toBe(true);
       expect(start >= localDay(now)).toBe(true);
@@ -46,7 +46,7 @@ test('any line gives a schedule that can be stored, and that begins on a day of 
 test('every word is in the title or in a chip, as often as it was typed', () => {
   fc.assert(
     fc.property(line, now, (text, now) => {
-      const { title, chips } = parseQuickAdd(text, { now });
+      const { title, chips } = interpretLine(text, { now });
       const found = wordsOf([title, ...chips.flatMap((chip) => chip.phrases)].join(' '));
       for (const word of wordsOf(text)) {
         expect(found).toContain(word);
@@ -61,10 +61,10 @@ test('removing every chip leaves the line as its title', () => {
   fc.assert(
     fc.property(line, now, (text, now) => {
       const dismissed = [];
-      let read = parseQuickAdd(text, { now });
+      let read = interpretLine(text, { now });
       for (let round = 0; read.chips.length > 0 && round < LINE_LIMIT; round++) {
         dismissed.push(...read.chips.flatMap((chip) => chip.phrases));
-        read = parseQuickAdd(text, { now, dismissed });
+        read = interpretLine(text, { now, dismissed });
       }
       expect(read.title.split(/\s+/)).toEqual(text.trim().split(/\s+/));
     }),
@@ -90,9 +90,9 @@ test.each([
 ])('a line of nothing but "%s" ends, at the limit and far beyond it', (text) => {
   const now = new Date('2027-01-06T10:00');
   const atLimit = text.repeat(LINE_LIMIT).slice(0, LINE_LIMIT);
-  expect(isPlannedAt(parseQuickAdd(atLimit, { now }).startAt)).toBe(true);
+  expect(isPlannedAt(interpretLine(atLimit, { now }).startAt)).toBe(true);
   const huge = `x${text.repeat(250_000)}`;
-  expect(parseQuickAdd(huge, { now })).toMatchObject({ title: huge.trim(), chips: [] });
+  expect(interpretLine(huge, { now })).toMatchObject({ title: huge.trim(), chips: [] });
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { contextOn } from '@test/records';
 import { travelTo } from '@test/zones';
 
 import { notesModule } from '.';
-import { findNotes, groupNotes } from './list';
+import { findNotes, notesByAge } from './list';
 import { shownText } from './text';
 
 beforeEach(() => travelTo('Europe/Istanbul'));
@@ -19,7 +19,7 @@ test('notes are grouped by the local day of their last edit, pins first', () => 
     note('trashed', { pinned: true, trashedAt: '2027-01-06T09:00:00.000Z' }),
   ];
   expect(
-    groupNotes(notes, '2027-01-06').map(([name, group]) => [name, ...group.map(({ id }) => id)]),
+    notesByAge(notes, '2027-01-06').map(([name, group]) => [name, ...group.map(({ id }) => id)]),
   ).toEqual([
     ['pinned', 'pinned'],
     ['today', 'noon', 'midnight'],

@@ -40,10 +40,10 @@ export function findNotes(notes: readonly Note[], words: Words): Note[] {
   return findEntries(noteEntries(notes), words).map((entry) => noteOf.get(entry) as Note);
 }
 
-export const trashedNotes = (notes: readonly Note[]): Note[] =>
+export const notesInTrash = (notes: readonly Note[]): Note[] =>
   notes.filter((note) => note.trashedAt).sort(descending((note) => note.trashedAt ?? ''));
 
-export function groupNotes(notes: readonly Note[], today: Day): [GroupName, Note[]][] {
+export function notesByAge(notes: readonly Note[], today: Day): [GroupName, Note[]][] {
   const startOf = (daysAgo: number): string => momentOf(addDays(today, -daysAgo)).toISOString();
   const [day, week, month] = [startOf(0), startOf(7), startOf(30)];
   const groupOf = ({ pinned, updatedAt }: Note): GroupName => {

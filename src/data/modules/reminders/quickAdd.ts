@@ -4,7 +4,7 @@ import { dropDraft, inlineKey, keepDraft, useDrafts } from '@/data/services/draf
 import { reportFailure } from '@/data/services/notices';
 import { localPlannedAt, plannedTime } from '@/lib/dates/wallClock';
 import { defineMessages, type Language } from '@/lib/i18n/messages';
-import { parseQuickAdd, type QuickAdd, type QuickAddChip } from '@/lib/quickAdd/parse';
+import { interpretLine, type QuickAdd, type QuickAddChip } from '@/lib/quickAdd/parse';
 import { problemsOf } from '@/lib/validation/check';
 import { describeProblem } from '@/lib/validation/problems';
 
@@ -59,7 +59,7 @@ let regionPutsMonthFirst: boolean | undefined;
 
 export function readLine({ text, dismissed }: QuickAddLine, now: Date, language: Language): QuickAdd {
   regionPutsMonthFirst ??= /12\D+31/.test(new Date(2000, 11, 31, 12).toLocaleDateString());
-  return parseQuickAdd(text, { now, dismissed, monthFirst: language === 'en' && regionPutsMonthFirst });
+  return interpretLine(text, { now, dismissed, monthFirst: language === 'en' && regionPutsMonthFirst });
 }
 
 function currentDraft(now: Date, language: Language): ReminderDraft {

@@ -23,7 +23,7 @@ interface Props {
   onSelect(day: Day): void;
 }
 
-export const DayCell = memo(function DayCell({
+export const DayButton = memo(function DayButton({
   day,
   isToday,
   isSelected,

@@ -12,7 +12,7 @@ import { radius, shadow, size, space } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-export function UndoBar(): ReactNode {
+export function NoticeBar(): ReactNode {
   const styles = useStyles();
   const t = useTexts(commonMessages);
   const notice = useNotice((state) => state.notice);

@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Goes inside a text. */
-export function Highlighted({ text, words, emphasis = 'bold' }: Props): ReactNode {
+export function MarkedText({ text, words, emphasis = 'bold' }: Props): ReactNode {
   const styles = useStyles();
   if (words.length === 0) return text;
   return highlight(text, words).map((segment, index) =>

@@ -8,7 +8,7 @@ const RING_RADII = [70, 130, 190, 250];
 const RING_WIDTH = 26;
 
 /** A soft gradient, with the rings of a sun in its top corner. */
-export function Backdrop(): ReactNode {
+export function Sunlight(): ReactNode {
   const { colors } = useTheme();
   return (
     <LinearGradient
