@@ -76,7 +76,7 @@ test.describe('with notifications allowed', () => {
     await expect.poll(heard.playing).toEqual([]);
     await waitUntil(page, '10:10:30');
     await page.reload();
-    await expect(rowOf(page, 'Take the bread out')).toBeVisible();
+    await expect(rowOf(page, 'Take the bread out')).toContainText('Snoozed until 10:12');
     await expect(ringing).toHaveCount(0);
 
     await waitUntil(page, '10:13:00');

@@ -16,9 +16,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { completeOccurrence, reopenOccurrence } from '@/data/agenda/actions';
 import { agendaMessages } from '@/data/agenda/messages';
 import type { AgendaItem } from '@/data/agenda/missed';
+import { snoozeOf } from '@/data/alerts/alert';
+import { useClock } from '@/data/services/clock';
 import { reportFailure } from '@/data/services/notices';
+import { useStore } from '@/data/storage/store';
 import type { Day } from '@/lib/dates/days';
 import { formatRelativeDay, formatTime } from '@/lib/dates/format';
+import { localPlannedAt, plannedTime, type Time, toPlannedAt } from '@/lib/dates/wallClock';
 import { commonMessages } from '@/lib/i18n/common';
 import { caption } from '@/lib/i18n/messages';
 import { confirmByTouch } from '@/lib/platform/haptics';
@@ -39,17 +43,27 @@ function toggle(item: AgendaItem): void {
   confirmByTouch().catch(reportFailure);
 }
 
+/** The time at which a running snooze ends. */
+function useSnoozeEnd(item: AgendaItem): Time | undefined {
+  const until = useStore((state) => (item.outcome ? undefined : snoozeOf(item, state.alerts.snoozes)?.until));
+  const end = until && localPlannedAt(new Date(until));
+  return useClock(({ today, time }) =>
+    end && end > toPlannedAt(today, time) ? plannedTime(end) : undefined,
+  );
+}
+
 export const AgendaRow = memo(function AgendaRow({ item, listDay, isLate, name }: Props): ReactNode {
   const { plan, day, dueDay, time, outcome, missedCount } = item;
   const t = useTexts(agendaMessages);
   const common = useTexts(commonMessages);
   const { today, locale } = useModuleContext();
   const { glyph, label, doneLabel } = plan.type;
+  const snoozeEnd = useSnoozeEnd(item);
   const tone = isLate ? 'olive' : 'textThird';
   const details = caption(
     dueDay !== listDay && formatRelativeDay(dueDay, today, locale),
     time && formatTime(time, locale),
-    isLate && dueDay === listDay && t.overdue,
+    snoozeEnd ? t.snoozedUntil(formatTime(snoozeEnd, locale)) : isLate && dueDay === listDay && t.overdue,
     missedCount !== undefined && t.missedTimes(missedCount),
     outcome?.skipped && t.skipped,
     glyph !== 'reminder' && !plan.detail && label[locale.language],

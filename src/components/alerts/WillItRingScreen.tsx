@@ -1,7 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useModuleContext, useTexts } from '@/components/hooks/context';
@@ -117,6 +117,8 @@ export function WillItRingScreen(): ReactNode {
   const t = useTexts(alertScreenMessages);
   const { testAlarm } = useTexts(alertMessages);
   const isOn = useStore(({ settings }) => settings.notificationsEnabled);
+  // This screen must tell the truth now, not after the pass that a launch puts off.
+  useEffect(() => void scheduler.refill().catch(reportFailure), []);
   const test = (): void => {
     ringTestAlarm()
       .then((isSet) => showNotice(isSet ? t.testIsSet : t.testCannotRing))

@@ -1,12 +1,13 @@
 import { outcomesOf } from '@/data/agenda/completions';
 import { agendaMessages } from '@/data/agenda/messages';
 import { type AgendaItem, overdueItems } from '@/data/agenda/missed';
-import { nextOpen, openOn } from '@/data/agenda/occurrences';
+import { nextOpen } from '@/data/agenda/occurrences';
 import type { Plan } from '@/data/agenda/plan';
 import type { ModuleContext } from '@/data/module';
 import { type Day, LAST_DAY } from '@/lib/dates/days';
 import { formatRelativeDay } from '@/lib/dates/format';
 import { sortedBy } from '@/lib/groups';
+import { memoEach } from '@/lib/memo';
 
 import type { CareSubject, CareTask } from './schema';
 import { type CareRecords, plannerFor, tasksOf } from './tasks';
@@ -21,8 +22,12 @@ export interface DueTask {
   waiting?: AgendaItem;
 }
 
+const mostPressing = memoEach(
+  (plan: Plan, today: Day): AgendaItem | undefined => overdueItems(plan, today)[0] ?? nextOpen(plan, today),
+);
+
 export const isDue = (plan: Plan, today: Day): boolean =>
-  openOn(plan, today) !== undefined || overdueItems(plan, today).length > 0;
+  (mostPressing(plan, today)?.dueDay ?? LAST_DAY) <= today;
 
 /** One pet's or plant's tasks, the most pressing first. */
 export function dueTasksOf(
@@ -32,8 +37,7 @@ export function dueTasksOf(
 ): DueTask[] {
   const planOf = plannerFor(subject, locale.language);
   const tasks = tasksOf(careTasks, subject.id).map((task) => {
-    const plan = planOf(task, outcomesOf(completions, task.id));
-    const next = overdueItems(plan, today)[0] ?? nextOpen(plan, today);
+    const next = mostPressing(planOf(task, outcomesOf(completions, task.id)), today);
     const day = next?.dueDay ?? LAST_DAY;
     return { id: task.id, task, day, isOverdue: day < today, waiting: day <= today ? next : undefined };
   });
