@@ -1,22 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { routes } from '../scripts/routes';
+import { sampleRoutes } from '../test/sampleRoutes';
 import { expect, restore, sampleBackup, test } from './support/app';
 
 const LONG_TITLE =
   'Çarşamba günü muhasebeciye gönderilecek belgeleri hazırla, imzalat ve kargoya ver; sonra da ara '
     .repeat(2)
     .slice(0, 120);
-
-/** The sample's record that a route shows, where it shows one. */
-const RECORDS = {
-  '/reminders/edit': '01',
-  '/reminders/history': '01',
-  '/reminders/move-edit': '01',
-  '/reminders/pause-edit': '01',
-  '/notes/note': '50',
-};
 
 const withLongTitles = (backup: string) =>
   backup.replace(/"(title|payee|name|counterparty|destination|text)": "[^"]*"/g, `"$1": "${LONG_TITLE}"`);
@@ -25,10 +16,8 @@ async function faultsOnEveryRoute(page: Page, backup: string, faultsOf: () => Pr
   test.setTimeout(400_000);
   await restore(page, backup);
   const faults = [];
-  for (const route of routes()) {
-    await page.goto(
-      RECORDS[route] ? `${route}?id=00000000-0000-4000-8000-0000000000${RECORDS[route]}` : route,
-    );
+  for (const { route, link } of sampleRoutes()) {
+    await page.goto(link);
     await page.getByRole('button').first().waitFor();
     await page.evaluate(() => document.fonts.ready);
     faults.push(...(await faultsOf()).map((fault) => `${route}: ${fault}`));

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { useStore } from '@/data/storage/store';
+import sample from '@test/fixtures/sample-backup.json';
 import { renderApp } from '@test/renderApp';
-
-import { routes } from '../../../scripts/routes';
+import { sampleRoutes } from '@test/sampleRoutes';
 
 test('a weekly reminder goes from the editor to the dashboard and the calendar', async () => {
   renderApp();
@@ -42,8 +42,9 @@ test('a page that opens from a sheet is not presented above the lock', async () 
 test('every route renders', async () => {
   renderApp();
   await screen.findByTestId('summary');
-  for (const route of routes()) {
-    await act(async () => router.replace(route));
+  await act(async () => useStore.setState({ ...sample.data, settings: useStore.getState().settings }));
+  for (const { route, link } of sampleRoutes()) {
+    await act(async () => router.replace(link));
     expect(screen).toHavePathname(route);
     expect(screen.queryByText('Something went wrong')).toBeNull();
     expect(screen.getAllByRole('button').length).toBeGreaterThan(0);
