@@ -1,11 +1,14 @@
 import { Navigator } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isSheet, Scene } from './Scene';
 
 function Screens(): ReactNode {
-  const { state, descriptors, NavigationContent } = Navigator.useContext();
+  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
+  // When storage loads late, history has noted the first page without its keys, and Back would remount it.
+  // A change of nothing makes history note it again.
+  useEffect(() => navigation.dispatch({ type: 'SET_PARAMS', payload: { params: {} } }), [navigation]);
   const lastPage = state.routes.findLastIndex((route) => !isSheet(route));
   return (
     <NavigationContent>
