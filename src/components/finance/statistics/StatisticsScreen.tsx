@@ -8,16 +8,16 @@ import { Card, Hairline } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { glyphs } from '@/components/ui/glyphs';
 import { Header } from '@/components/ui/Header';
+import { MonthHeading } from '@/components/ui/MonthHeading';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { DIRECTIONS, openDebtTotals } from '@/data/modules/finance/debts';
 import { monthStatistics } from '@/data/modules/finance/statistics';
 import { useStore } from '@/data/storage/store';
-import { monthOf } from '@/lib/dates/days';
+import { addMonths, monthOf } from '@/lib/dates/days';
 
 import { financeMessages } from '../messages';
 import { CategoryPie } from './CategoryPie';
 import { MonthBars } from './MonthBars';
-import { MonthPicker } from './MonthPicker';
 
 function OpenDebts(): ReactNode {
   const t = useTexts(financeMessages);
@@ -49,7 +49,13 @@ export function StatisticsScreen(): ReactNode {
   return (
     <ScrollScreen>
       <Header title={t.statistics} />
-      <MonthPicker month={month} onChange={setMonth} />
+      <MonthHeading
+        month={month}
+        onTurn={(months) => setMonth(addMonths(month, months))}
+        todayLabel={t.thisMonth}
+        onToday={() => setMonth(monthOf(today))}
+        testID="statistics"
+      />
       {currencies.length === 0 && (
         <EmptyState
           icon={glyphs.finance}

@@ -8,7 +8,7 @@ import { categoryKey } from './categories';
 import type { Ledger } from './ledger';
 import type { Transaction } from './schema';
 
-export const MONTHS_SHOWN = 6;
+const MONTHS_SHOWN = 6;
 
 export interface MonthTotals {
   month: Month;
