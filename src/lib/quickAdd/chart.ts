@@ -81,5 +81,6 @@ export function buildChart(tokens: readonly Token[], grammar: Grammar, monthFirs
 function contribution({ elements }: Wording, step: number, { symbol, meaning }: Match): Meaning {
   const field = elements[step]?.choices.get(symbol);
   if (!field) return meaning;
+  if (field === 'last') return { last: meaning };
   return { [field]: field === 'except' ? weekdaysOf(meaning) : meaning.value };
 }

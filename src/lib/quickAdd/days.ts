@@ -43,7 +43,7 @@ export function addUnits(day: Day, count: number, unit: Unit): Day {
 }
 
 /** The first day of the week, month or year that holds the day. */
-function startOfUnit(day: Day, unit: Unit): Day {
+export function startOfUnit(day: Day, unit: Unit): Day {
   if (unit === 'week') return addDays(day, 1 - weekdayOf(day));
   if (unit === 'month') return firstDayOf(monthOf(day));
   return unit === 'year' ? `${yearOf(day)}-01-01` : day;

@@ -2,7 +2,7 @@ import type { Weekday } from '@/lib/dates/days';
 
 export type Unit = 'day' | 'week' | 'month' | 'year';
 
-export type DayPart = 'morning' | 'noon' | 'afternoon' | 'evening' | 'night' | 'midnight';
+export type DayPart = 'morning' | 'noon' | 'afternoon' | 'lateAfternoon' | 'evening' | 'night' | 'midnight';
 
 /** The company that a doubtful phrase must keep to be believed. See `support.ts`. */
 export type Need =
@@ -37,6 +37,8 @@ export interface Meaning {
   monthEnd?: boolean;
   month?: number;
   year?: number;
+  /** Where a range of dates ends. */
+  last?: Meaning;
   /** "A week on Friday". */
   weeksLater?: number;
   /** A day on which a repeat begins, and not one on which it falls. */
@@ -62,7 +64,7 @@ export interface Meaning {
 
   alarm?: boolean;
   needs?: Need;
-  /** Text that gives way to a longer phrase: "room 5", but "clean room 5 pm". */
+  /** Gives way to a phrase that runs on past it: "room 5", but "clean room 5 pm". */
   yields?: boolean;
   /** Words that are understood, and yet belong in the title. */
   keeps?: 'first' | 'all';

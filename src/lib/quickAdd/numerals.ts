@@ -43,6 +43,7 @@ export const NUMERALS: [rule: string, shape: RegExp, read: Reader][] = [
   ['fullDate', /^(\d\d?)[-/](\d\d?)[-/](\d{4}|\d\d)$/, date],
   // Unlike 3/4, 24/7 and 14.10, these are seldom fractions or times.
   ['shortDate', /^(\d\d)\/(\d\d)$/, date],
+  ['shortDate', /^(?!24\/7$)(1[3-9]|[23]\d)\/(\d)$/, date],
   ['shortDate', /^(\d\d)\.(0[1-46-9]|1[12])$/, dayFirst],
   ['shortDate', /^(2[4-9]|3[01])\.(05|10)$/, dayFirst],
   ['looseDate', /^(?!24\/7$|7\/24$)(\d\d?)\/(\d\d?)$/, date],

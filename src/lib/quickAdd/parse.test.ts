@@ -111,8 +111,8 @@ describe('removing a chip', () => {
   });
 
   test('offers the other day that the line names', () => {
-    expect(without('move monday lesson friday', 'date')).toMatchObject({
-      title: 'move monday lesson',
+    expect(without('piano monday lesson friday', 'date')).toMatchObject({
+      title: 'piano monday lesson',
       startAt: '2027-01-08',
     });
   });

@@ -25,6 +25,7 @@ let grammars: Grammar[] | undefined;
 
 function isPossible(kind: PhraseKind, meaning: Meaning): boolean {
   const { hour = 0, minute = 0, minutesTo = 0, date = 1, month = 1, year = LEAP_YEAR, count = 1 } = meaning;
+  const { last } = meaning;
   const longestStep = meaning.unit === 'day' ? 999 : 99;
   return (
     (hour < 24 || (hour === 24 && minute === 0)) &&
@@ -34,6 +35,7 @@ function isPossible(kind: PhraseKind, meaning: Meaning): boolean {
     (meaning.monthWeek ?? 1) <= 4 &&
     meaning.monthWeek !== 0 &&
     dayNumberOf(year, month, date) < dayNumberOf(year, month + 1, 1) &&
+    (!last || (isPossible(kind, { month, ...last }) && (!!last.month || (last.date ?? 0) > date))) &&
     count <= longestStep &&
     (count > 0 || kind !== 'repeat')
   );
@@ -70,13 +72,13 @@ export function findPhrases(words: readonly Word[], monthFirst: boolean): Phrase
   // Built at the first letter typed, and not at launch.
   grammars ??= [english, turkish].map(compileGrammar);
   const all = grammars.flatMap((grammar) => readIn(grammar, words, monthFirst)).sort(byPreference);
-  const texts = all.filter(({ kind }) => kind === 'text');
+  const texts = all.filter(({ kind, meaning }) => kind === 'text' && !meaning.yields);
   const sure = all.filter(({ kind, meaning }) => kind !== 'text' && !meaning.needs);
 
   // "At 5" is no time when "5 kg" runs on past it.
   const isOverrun = ({ kind, start, end, meaning }: Phrase): boolean => {
     if (kind === 'repeat' || (kind === 'text' && !meaning.yields) || words[end - 1]?.endsClause) return false;
-    const rivals = kind === 'text' ? sure : texts;
+    const rivals = meaning.yields ? sure : texts;
     return rivals.some((rival) => rival.start > start && rival.start < end && rival.end > end);
   };
 

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@/lib/dates/days';
+import { addDays, type Day, laterDay, monthNumberOf } from '@/lib/dates/days';
 import {
   localDay,
   localPlannedAt,
@@ -11,7 +11,7 @@ import {
 } from '@/lib/dates/wallClock';
 import type { RepeatRule } from '@/lib/recurrence/rule';
 
-import { dayOf, firstDayOfRule } from './days';
+import { dayOf, firstDayOfRule, startOfUnit } from './days';
 import { isPlainWeekday, isWait, type Meaning, type PhraseKind } from './meaning';
 import type { Phrase } from './phrases';
 import { endOf, oneDayLater, type Repeat, repeatOf } from './repeat';
@@ -41,10 +41,11 @@ function gather(phrases: readonly Phrase[]): Said {
   };
   const hint = phrases.find(({ meaning }) => meaning.hint)?.meaning.hint;
   const all = { ...merged('kind', 'repeat', 'date', 'time') };
+  const date = merged('date');
   return {
-    date: merged('date'),
+    date,
     repeat: merged('repeat'),
-    end: merged('end'),
+    end: merged('end') ?? (date?.last && { month: date.month, ...date.last }),
     all: { ...all, hint: hint ?? (all.alarm && all.hour !== 12 ? 'morning' : undefined) },
   };
 }
@@ -67,6 +68,8 @@ function singleDay({ date }: Said, today: Day, isOver: boolean, isTimed: boolean
 function earliestStart(date: Meaning | undefined, isMonthly: boolean, today: Day): Day {
   // In "every month on the 31st", the date names no first day: February has none, and still counts.
   if (!date || (isMonthly && date.date !== undefined && !date.month && !date.unit)) return today;
+  // "From January", said in January.
+  if (date.month === monthNumberOf(today) && !(date.date ?? date.monthEnd ?? date.year)) return today;
   // A year of birth is not when the birthdays begin.
   const day = dayOf(date, today);
   return day < today ? dayOf({ ...date, year: undefined }, today) : day;
@@ -76,7 +79,10 @@ function firstOfSeries({ date, repeat = {} }: Said, today: Day, isOver: boolean)
   const placesItself = (repeat.date ?? repeat.monthEnd ?? repeat.weekdays) !== undefined;
   const isMonthly = repeat.unit === 'month' && !placesItself;
   const said = isMonthly ? { ...date, count: 1, ...repeat } : repeat;
-  const series = repeatOf(said, earliestStart(date, isMonthly, today));
+  const earliest = earliestStart(date, isMonthly, today);
+  // "Every Monday starting next week" has the whole of that week to begin in.
+  const period = placesItself && date?.starts && !(date.weekdays ?? date.date ?? date.monthEnd) && date.unit;
+  const series = repeatOf(said, period ? laterDay(today, startOfUnit(earliest, period)) : earliest);
   if (!isOver || series.start !== today) return series;
 
   // Today's time has passed. "Every 3 days" can begin tomorrow, but "every month" keeps its date.

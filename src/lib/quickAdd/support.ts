@@ -69,10 +69,27 @@ export function supported(phrases: Phrase[]): Phrase[] {
 
 /** An end belongs to a repeat. Without one, "cumaya kadar" is a day, and "for 10 days" is text. */
 function withEndsSettled(phrases: Phrase[]): Phrase[] {
-  if (phrases.some(({ kind }) => kind === 'repeat')) return phrases;
-  return phrases.map((phrase) =>
-    phrase.kind === 'end' ? { ...phrase, kind: phrase.meaning.deadline ? 'date' : 'text' } : phrase,
-  );
+  const repeats = phrases.some(({ kind }) => kind === 'repeat');
+  return phrases.map((phrase) => {
+    if (phrase.kind !== 'end') return phrase;
+    // "Sale ends Friday" keeps its verb, and "every day ends Friday" does not.
+    if (repeats) return { ...phrase, meaning: { ...phrase.meaning, keeps: undefined } };
+    return { ...phrase, kind: phrase.meaning.deadline ? 'date' : 'text' };
+  });
+}
+
+/** In "before Friday 5pm" the day stays in the title. Its time must stay too, or it would be today's. */
+function withoutStrandedTimes(phrases: Phrase[]): Phrase[] {
+  if (phrases.some(({ kind }) => kind === 'date' || kind === 'repeat')) return phrases;
+  const kept: Phrase[] = [];
+  let strandedAt: number | undefined;
+  for (const phrase of phrases) {
+    const { weekdays, date } = phrase.meaning;
+    if (phrase.kind === 'time' && phrase.start === strandedAt) strandedAt = phrase.end;
+    else kept.push(phrase);
+    if (phrase.kind === 'text' && (weekdays ?? date)) strandedAt = phrase.end;
+  }
+  return kept;
 }
 
 /** Lower wins. "Run it in 30 minutes tomorrow" is due tomorrow. */
@@ -85,7 +102,7 @@ function rank({ kind, meaning }: Phrase): number {
 
 /** Of two phrases that decide the same thing, the surer one wins, or else the first. */
 export function withoutRivals(phrases: Phrase[]): Phrase[] {
-  const settled = withEndsSettled(phrases);
+  const settled = withoutStrandedTimes(withEndsSettled(phrases));
   const claimed = new Set<string>();
   const losers = new Set<Phrase>();
   for (const phrase of [...settled].sort(ascending(rank))) {

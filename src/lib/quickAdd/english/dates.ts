@@ -21,6 +21,7 @@ export const dates = {
     'the? <ordinal:date>|<digits:date> of <monthName:month>',
     'the? <ordinal:date> <monthName:month>',
   ),
+  rangeEnd: anyOf('<digits:date>|<ordinal:date>|<monthDay>'),
   whichMonth: {
     'the month': {},
     'this month': { count: 0, unit: 'month' },
@@ -51,6 +52,7 @@ export const dates = {
     'this <weekday>': { count: 0, unit: 'week' },
     '<weekday> this week': { count: 0, unit: 'week' },
     'next <weekday>|<weekend>': { count: 1, unit: 'week' },
+    'the? <weekday>|<weekend> after next': { count: 2, unit: 'week' },
     'next week on? <weekday>': { count: 1, unit: 'week' },
     '<weekday> of? next week': { count: 1, unit: 'week' },
     'the <ordinal:date>': { needs: 'closing' },
@@ -87,6 +89,10 @@ export const dates = {
     'a week from|on <weekday>|<nearDay>': { weeksLater: 1 },
     'starting|beginning|starts on|from? <day>|<looseDate>': { starts: true },
     'from <day>': { starts: true, needs: 'repeating' },
+    'from|starting|beginning in|from? <monthName:month> <year>?': { starts: true, needs: 'repeating' },
+    // A reminder lasts no days, so the title keeps the range. In "March 3 - 7 pm", the time wins.
+    'from? <monthDay> -|to <rangeEnd:last>': { keeps: 'all', yields: true },
+    'from? <digits:date>|<ordinal:date> -|to <rangeEnd:last> <monthName:month>': { keeps: 'all' },
     // "Cake for Friday" has to be bought before Friday.
     'for <day>': { needs: 'beside' },
   },

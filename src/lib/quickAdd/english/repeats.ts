@@ -76,13 +76,14 @@ export const repeats = {
   end: {
     ...anyOf(
       '<until> <day>|<looseDate>',
-      '<until> <monthName:month> <year>?',
-      '<until> <ordinal:date>',
+      '<until>|ending|ends <monthName:month> <year>?',
+      '<until>|ending|ends on? <ordinal:date>',
       'for <number:times> times',
     ),
+    'ends|ending on? <day>|<looseDate>': { deadline: true, keeps: 'first' },
     'through|thru <monthName:month> <year>?': { monthEnd: true },
     'for <span>': { lasting: true },
     'for the next <span>': { lasting: true },
   },
-  until: anyOf('until|till|til|untill|through|thru', 'ending|ends on?', 'up to|until'),
+  until: anyOf('until|till|til|untill|through|thru', 'up to|until'),
 } satisfies Record<string, Rule>;

@@ -52,6 +52,7 @@ export const times = {
       'in the <part>',
     ),
     'by|around <hour>': { needs: 'closing' },
+    'before|after <hour>': { needs: 'enclosed' },
     'for <hour>|<dottedTime>': { needs: 'requested' },
     'for <sureTime>|<colonTime>': { needs: 'beside' },
     'at night': { part: 'night' },

@@ -13,7 +13,7 @@ export const dates = {
     '<next> <unit>': { count: 1 },
     haftaya: { count: 1, unit: 'week' },
     'haftaya bugün': { count: 1, unit: 'week' },
-    seneye: { count: 1, unit: 'year' },
+    'seneye bugün?': { count: 1, unit: 'year' },
   },
   weekend: {
     'hafta son -i|-inde|-ine': { weekdays: WEEKEND },
@@ -26,6 +26,7 @@ export const dates = {
     '<monthName:month> -in <dayInMonth>',
     '<monthName:month> ay -in <dayInMonth>',
   ),
+  rangeEnd: anyOf('<digits:date>'),
   whichMonth: {
     'ay -in': {},
     'bu ay -in': { count: 0, unit: 'month' },
@@ -49,6 +50,7 @@ export const dates = {
       '<monthDay>|<fullDate>|<shortDate> <year>? <namedDay>',
       '<whichMonth> <dayInMonth>',
       '<weekday> gün -i|-ine',
+      '<whichMonth>? <digits:date> -i <namedDay>',
       'önümüzdeki <namedDay>|<weekend>',
       'bu? <weekend>',
     ),
@@ -77,6 +79,11 @@ export const dates = {
       '<digits:date> -inden itibaren|başlayarak',
     ),
     '<day> -den? itibaren|başlayarak': { starts: true },
+    '<monthName:month> -den itibaren|başlayarak': { starts: true, needs: 'repeating' },
+    '<next>? haftadan itibaren|başlayarak': { starts: true, count: 1, unit: 'week' },
+    // A reminder lasts no days, so the title keeps the range.
+    '<monthDay> -|ile <monthDay:last> arası|arasında?': { keeps: 'all' },
+    '<digits:date> - <rangeEnd:last> <monthName:month> -de|arası|arasında?': { keeps: 'all' },
     'bu <part> -e?': { count: 0, unit: 'day' },
     '<day> için': { needs: 'beside' },
     '<looseDate>': { needs: 'beside' },

@@ -28,10 +28,13 @@ export const turkish: Vocabulary = {
   shapes: {
     /** The second noun of a compound: "cuma toplantısı", "gece lambasını". */
     owned: /[aeiu]s[iu](n[aeiu]|nd[ae]n?)?$/,
+    /** The same after a consonant, where it looks like an object: "23 Nisan kostümü". */
+    maybeOwned: /[^aeiouy][iu]$/,
     /** "Almayı", "aramamı". */
     doing: /m[ae](y|m)[iu]$/,
     /** What a wait counts from, when that is not now: "yemekten", "yıkadıktan". */
-    afterWhat: /^(yemek|ameliyat|kahvalti|asi|ilac)[dt][ae]n$|[dt][iu]kt[ae]n$/,
+    afterWhat:
+      /^(yemek|ameliyat|kahvalti|asi|ilac|toplanti|ders|mac|sinav|randevu)[dt][ae]n$|[dt][iu]kt[ae]n$/,
   },
   falseFriends: /^(şal|uç|ön$|önd)/i,
 };
