@@ -10,6 +10,7 @@ import { useStore } from '@/data/storage/store';
 import { commonMessages } from '@/lib/i18n/common';
 import { newId } from '@/lib/platform/ids';
 import { problemsOf } from '@/lib/validation/check';
+import type { Problem } from '@/lib/validation/problems';
 
 import { EditorFrame } from './EditorFrame';
 import { formMessages } from './messages';
@@ -24,6 +25,8 @@ interface Props<Name extends EntityName> {
   blank: Partial<RecordOf<Name>>;
   /** Names the record when it is deleted. */
   nameOf(record: RecordOf<Name>): string;
+  /** Faults that the form refuses, though a stored record may have them. */
+  check?(record: RecordOf<Name>): Record<string, Problem>;
   /** Replaces the plain save. `false` keeps the editor open. */
   onSave?(record: RecordOf<Name>, previous: RecordOf<Name> | undefined): Promise<boolean> | boolean | void;
   alerts?: boolean;
@@ -35,7 +38,7 @@ interface Props<Name extends EntityName> {
 function LoadedEditor<Name extends EntityName>(
   props: Props<Name> & { previous?: RecordOf<Name> },
 ): ReactNode {
-  const { collection, title, blank, nameOf, onSave, alerts, pageOf, children, previous } = props;
+  const { collection, title, blank, nameOf, check, onSave, alerts, pageOf, children, previous } = props;
   const t = useTexts(formMessages);
   const common = useTexts(commonMessages);
   const { keyOf, schema } = collections[collection];
@@ -43,7 +46,7 @@ function LoadedEditor<Name extends EntityName>(
   const form = useForm({
     key: `${collection}:${previous ? keyOf(previous) : 'new'}`,
     initial,
-    check: (values) => problemsOf(schema(), values),
+    check: (values) => ({ ...check?.(values), ...problemsOf(schema(), values) }),
   });
 
   const remove = async (): Promise<boolean> => {

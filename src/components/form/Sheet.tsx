@@ -23,11 +23,13 @@ interface Props {
   title: string;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** The children are a virtualised list, which scrolls by itself. */
+  isList?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a route that lies over the screen before it. Such a route's file name ends in `edit`. */
-export function Sheet({ title, footer, children }: Props): ReactNode {
+export function Sheet({ title, footer, isList, children }: Props): ReactNode {
   const layout = useLayout();
   const t = useTexts(commonMessages);
   const isFocused = useIsFocused();
@@ -42,13 +44,17 @@ export function Sheet({ title, footer, children }: Props): ReactNode {
         </AppText>
         <IconButton icon={X} label={t.close} onPress={goBack} edge testID="editor-close" />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={[layout.column, layout.stack, layout.scrollEnds]}
-      >
-        {children}
-      </ScrollView>
+      {isList ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={[layout.column, layout.stack, layout.scrollEnds]}
+        >
+          {children}
+        </ScrollView>
+      )}
       <View style={[layout.column, styles.footer]}>
         {isFocused && <NoticeBar />}
         {footer}
