@@ -5,21 +5,25 @@ import { collectionNames, collections, type Records } from '@/data/registry';
 import { defaultSettings } from '@/data/settings/defaults';
 import { type Settings, settingsSchema } from '@/data/settings/schema';
 import { problemsOf } from '@/lib/validation/check';
+import { quickCheckOf } from '@/lib/validation/quickCheck';
 
 import { type Fields, isObject, parseJson } from '../json';
-import { inSlices, type Work } from '../slices';
+import { inSlices, letScreenAnswer, type Work } from '../slices';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, InvalidBackup, type Section } from './format';
+import { readLines } from './lines';
 import { normalizerOf, readInstant } from './normalize';
 
 const RECORDS_PER_STEP = 50;
+/** In characters. Reading a longer file has already kept the screen waiting. */
+const LONG_FILE = 1_000_000;
 
-function parse(fileText: string): unknown {
+function* parse(fileText: string): Work<unknown> {
   // `trim` also takes a byte-order mark.
   const text = fileText.trim();
   if (text === '') throw new InvalidBackup({ kind: 'empty' });
   // Bytes that are not UTF-8 decode to U+FFFD. Our own files escape that character.
   if (text.includes('\uFFFD') || text.includes('\0')) throw new InvalidBackup({ kind: 'encoding' });
-  const file = parseJson(text);
+  const file = (yield* readLines(text)) ?? parseJson(text);
   if (file === undefined) throw new InvalidBackup({ kind: text.startsWith('{') ? 'cutOff' : 'notJson' });
   return file;
 }
@@ -71,11 +75,12 @@ function* readRecords(data: Fields): Work<Records> {
     const collection: Collection<object> = collections[section];
     const schema = collection.schema();
     const normalize = normalizerOf(schema.describe());
+    const isSurelyValid = quickCheckOf(schema);
     const keys = new Set<string>();
     for (const given of list) {
       const record = normalize(given) as object;
       const position = items.push(record);
-      check(schema, record, section, position);
+      if (!isSurelyValid(record)) check(schema, record, section, position);
       keys.add(collection.keyOf(record));
       if (keys.size < position) throw new InvalidBackup({ kind: 'duplicate', section, position });
       if (++done % RECORDS_PER_STEP === 0) yield done / total;
@@ -84,8 +89,13 @@ function* readRecords(data: Fields): Work<Records> {
   return records as unknown as Records;
 }
 
+function* read(text: string): Work<Backup> {
+  const { createdAt, data } = readEnvelope(yield* parse(text));
+  return { createdAt, settings: readSettings(data), records: yield* readRecords(data) };
+}
+
 /** Checks every record of a backup file, and rejects with `InvalidBackup` at the first fault. */
 export async function readBackup(text: string, onProgress?: (fraction: number) => void): Promise<Backup> {
-  const { createdAt, data } = readEnvelope(parse(text));
-  return { createdAt, settings: readSettings(data), records: await inSlices(readRecords(data), onProgress) };
+  if (text.length > LONG_FILE) await letScreenAnswer();
+  return inSlices(read(text), onProgress);
 }
