@@ -3,7 +3,7 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactNode, useEffect } from 'react';
 
-import { useTexts } from '@/components/hooks/context';
+import { useLocale, useTexts } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +14,7 @@ import { guardRecovery, openRecovery, retryLoading, useRecovery } from '@/data/s
 import { countRecords } from '@/data/services/backups/rules';
 import { useStorageStatus } from '@/data/storage/persistence';
 import type { State } from '@/data/storage/store';
+import { describeError } from '@/lib/describeError';
 import { commonMessages } from '@/lib/i18n/common';
 
 import { storageMessages } from './messages';
@@ -43,9 +44,10 @@ function Salvaged({ salvaged }: { salvaged: State }): ReactNode {
   );
 }
 
-function Unreadable({ cause }: { cause?: string }): ReactNode {
+function Unreadable({ error }: { error: unknown }): ReactNode {
   const t = useTexts(storageMessages);
   const common = useTexts(commonMessages);
+  const { language } = useLocale();
   const { salvaged, isOwnerUnconfirmed, failure } = useRecovery();
   const step = useBackups((state) => state.step);
   const isBusy = salvaged !== undefined && fillsScreen(step);
@@ -62,7 +64,7 @@ function Unreadable({ cause }: { cause?: string }): ReactNode {
       {!isBusy && (
         <>
           <AppText variant="caption" tone="textSecond" centered selectable>
-            {cause}
+            {describeError(error, language)}
           </AppText>
           <Button label={common.tryAgain} onPress={retryLoading} testID="recovery-retry" />
           {salvaged ? (
@@ -74,7 +76,7 @@ function Unreadable({ cause }: { cause?: string }): ReactNode {
             <Button kind="secondary" label={t.otherWays} onPress={openRecovery} testID="recovery-open" />
           )}
           {isOwnerUnconfirmed && <Banner message={t.notConfirmed} />}
-          {failure !== undefined && <Banner message={common.failed(failure)} />}
+          {failure !== undefined && <Banner message={common.failed(describeError(failure, language))} />}
         </>
       )}
     </Curtain>
@@ -93,5 +95,5 @@ export function RecoveryScreen(): ReactNode {
   if (phase === 'newer') {
     return <Curtain icon={CircleArrowUp} title={t.newer} message={t.newerHint} testID="storage-newer" />;
   }
-  return <Unreadable cause={failure} />;
+  return <Unreadable error={failure} />;
 }

@@ -7,8 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Progress } from '@/components/ui/Progress';
 import { backups } from '@/data/services/backups';
-import type { Step } from '@/data/services/backups/createBackups';
+import type { Step } from '@/data/services/backups/steps';
 import type { State } from '@/data/storage/store';
+import { describeError } from '@/lib/describeError';
 import { announce } from '@/lib/platform/accessibility';
 
 import { describeFault } from './describeFault';
@@ -43,7 +44,6 @@ function Report({ title, lines = [], warns, children, testID }: ReportProps): Re
   );
 }
 
-/** The progress, question or result of what the user last asked for. */
 export function StepCard({ step, salvaged }: { step: Step; salvaged?: State }): ReactNode {
   const t = useTexts(backupMessages);
   const faults = useTexts(faultMessages);
@@ -64,9 +64,12 @@ export function StepCard({ step, salvaged }: { step: Step; salvaged?: State }): 
       return <Report title={faults.title} lines={lines} warns testID="restore-refused" />;
     }
     case 'failed': {
-      const lines = step.task === 'erase' ? [step.cause] : [step.cause, t.unchanged];
+      const cause = describeError(step.error, language);
+      const lines = step.task === 'erase' ? [cause] : [cause, t.unchanged];
       return <Report title={t.failed[step.task]} lines={lines} warns testID="backup-failed" />;
     }
+    case 'tooLarge':
+      return <Report title={t.failed.create} lines={[t.tooLarge]} warns testID="backup-failed" />;
     case 'created':
       return <Report title={t.created} lines={[t.createdHint]} testID="backup-created" />;
     case 'erased':

@@ -1,16 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useTexts } from '@/components/hooks/context';
 import { Banner } from '@/components/ui/Banner';
 import { reportFailure } from '@/data/services/notices';
 import { flushStore, useStorageStatus } from '@/data/storage/persistence';
 import { commonMessages } from '@/lib/i18n/common';
+import { warnBeforeUnload } from '@/lib/platform/unload';
 
 import { storageMessages } from './messages';
 
 function UnsavedBanner(): ReactNode {
   const t = useTexts(storageMessages);
   const common = useTexts(commonMessages);
+  useEffect(() => warnBeforeUnload(), []);
   const action = { label: common.tryAgain, onPress: () => flushStore().catch(reportFailure) };
   return <Banner message={t.unsaved} action={action} testID="storage-banner" />;
 }

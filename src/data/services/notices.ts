@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
-import { messageOf } from '@/lib/errors';
+import { describeError } from '@/lib/describeError';
 import { commonMessages } from '@/lib/i18n/common';
 
-import { currentTexts } from './context';
+import { currentContext } from './context';
 
 export const NOTICE_MS = 5000;
 
@@ -36,5 +36,6 @@ export function undoLast(): void {
 
 /** For failures that have no place of their own on screen. */
 export function reportFailure(error: unknown): void {
-  showNotice(currentTexts(commonMessages).failed(messageOf(error)));
+  const { language } = currentContext().locale;
+  showNotice(commonMessages[language].failed(describeError(error, language)));
 }

@@ -1,7 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { messageOf } from '@/lib/errors';
 import type { KeyValueStore } from '@/lib/platform/keyValueTypes';
+import { createQueue } from '@/lib/queue';
 
 import { createRepository } from './repository';
 import { salvage } from './salvage';
@@ -11,10 +11,10 @@ import { NewerDataError } from './storedFormat';
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-export interface StorageStatus {
+interface StorageStatus {
   phase: 'loading' | 'ready' | 'otherTab' | 'unreadable' | 'newer';
   /** Why loading failed or, once ready, why the latest changes are not stored yet. */
-  failure?: string;
+  failure?: unknown;
 }
 
 export interface Persistence {
@@ -45,13 +45,7 @@ export function createPersistence(keyValues: KeyValueStore, store: StoreApi<Stat
   let saved: State | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
-  let lastJob: Promise<unknown> = Promise.resolve();
-
-  function inTurn(job: () => Promise<void>): Promise<void> {
-    const result = lastJob.then(job, job);
-    lastJob = result;
-    return result;
-  }
+  const inTurn = createQueue();
 
   function saveAfter(delayMs: number): void {
     // A failure is shown through the status, and tried again.
@@ -76,7 +70,7 @@ export function createPersistence(keyValues: KeyValueStore, store: StoreApi<Stat
     } catch (error) {
       setStatus({
         phase: error instanceof NewerDataError ? 'newer' : 'unreadable',
-        failure: messageOf(error),
+        failure: error,
       });
     }
   }
@@ -93,7 +87,7 @@ export function createPersistence(keyValues: KeyValueStore, store: StoreApi<Stat
       await repository.save(state);
     } catch (error) {
       saved = undefined;
-      setStatus({ phase: 'ready', failure: messageOf(error) });
+      setStatus({ phase: 'ready', failure: error });
       saveAfter(retryMs);
       retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
       throw error;
@@ -134,7 +128,9 @@ export function createPersistence(keyValues: KeyValueStore, store: StoreApi<Stat
     whenLoaded: () =>
       (loaded ??= new Promise((resolve) => {
         announceLoaded = resolve;
-        lastJob = load();
+        // Not through the queue, which would put the first read off until the bundle has run.
+        const loading = load();
+        void inTurn(() => loading);
       })),
     retryLoading: () => inTurn(load),
     salvage: () => salvage(keyValues),

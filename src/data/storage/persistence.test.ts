@@ -59,7 +59,7 @@ describe('saving', () => {
     disk.plan('full');
     app.store.setState({ notes: notesOf(2) });
     await jest.advanceTimersByTimeAsync(120_000);
-    expect(app.status()).toEqual({ phase: 'ready', failure: 'The disk is full' });
+    expect(app.status()).toEqual({ phase: 'ready', failure: new Error('The disk is full') });
 
     disk.heal();
     await jest.advanceTimersByTimeAsync(30_000);
@@ -153,7 +153,7 @@ describe('loading', () => {
     app.store.setState({ notes: notesOf(1) });
     await app.flushStore();
     await jest.advanceTimersByTimeAsync(60_000);
-    expect(app.status()).toEqual({ phase: 'unreadable', failure: 'Row too big' });
+    expect(app.status()).toEqual({ phase: 'unreadable', failure: new Error('Row too big') });
     expect((await app.salvage()).notes).toHaveLength(2);
     expect(disk.changes).toBe(0);
 
@@ -175,7 +175,7 @@ describe('loading', () => {
     const app = await launch(disk);
     expect(app.status()).toEqual({
       phase: 'unreadable',
-      failure: expect.stringMatching(/is (missing|damaged)\.$/),
+      failure: expect.objectContaining({ message: expect.stringMatching(/is (missing|damaged)\.$/) }),
     });
     const salvaged = await app.salvage();
     expect([salvaged.notes.length, salvaged.lock.enabled, disk.changes]).toEqual([count, isLocked, 0]);

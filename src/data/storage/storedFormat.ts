@@ -1,4 +1,5 @@
 import { type CollectionName, collectionNames } from '@/data/registry';
+import { KnownError } from '@/lib/errors';
 
 import { type Fields, isObject, parseJson } from './json';
 import { initialDeviceState, initialState, type State } from './store';
@@ -50,15 +51,15 @@ export function parseRoot(text: string, migrations: readonly Migration[]): Root 
     Object.values(values).every(isObject) &&
     isObject(chunks) &&
     Object.values(chunks).every(Array.isArray);
-  if (!isVersion || !isWhole) throw new Error('The index is damaged.');
+  if (!isVersion || !isWhole) throw new KnownError('damaged', 'The index is damaged.');
   return root as Root;
 }
 
 export function parseChunk(key: string, text: string | undefined): object[] {
-  if (text === undefined) throw new Error(`${key} is missing.`);
+  if (text === undefined) throw new KnownError('damaged', `${key} is missing.`);
   const items = parseJson(text);
   if (!Array.isArray(items) || items.length === 0 || !items.every(isObject)) {
-    throw new Error(`${key} is damaged.`);
+    throw new KnownError('damaged', `${key} is damaged.`);
   }
   return items;
 }

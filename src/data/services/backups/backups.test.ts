@@ -57,7 +57,7 @@ describe('a restore', () => {
     expect(step()).toEqual({ name: 'refused', fault: { kind: 'newer' } });
     disk.plan('full', 9);
     await restore(sample);
-    expect(step()).toEqual({ name: 'failed', task: 'restore', cause: 'The disk is full' });
+    expect(step()).toEqual({ name: 'failed', task: 'restore', error: new Error('The disk is full') });
 
     expect(useStore.getState()).toEqual({ ...initialState, notes: notesOf(3) });
     expect(await reloaded(disk)).toEqual(useStore.getState());
@@ -94,7 +94,18 @@ describe('a restore', () => {
     const { restore, step, files } = await start();
     files.folder.write = () => Promise.reject(new Error('No room'));
     await restore(sample);
-    expect([step().cause, useStore.getState().notes]).toEqual(['No room', notesOf(3)]);
+    expect([step().error.message, useStore.getState().notes]).toEqual(['No room', notesOf(3)]);
+  });
+
+  test('that fails leaves no copy behind, unless it holds what could not be stored', async () => {
+    const { restore, files, disk } = await start();
+    disk.plan('fail', 9);
+    await restore(sample);
+    expect(files.kept.size).toBe(0);
+    commit({ notes: notesOf(4) });
+    disk.plan('full');
+    await restore(sample);
+    expect(files.kept.size).toBe(1);
   });
 
   test('refuses a file over 100 MB without reading it, and lets it go', async () => {

@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { confirmOwner } from '@/data/services/lock/confirmOwner';
 import { persistence } from '@/data/storage/persistence';
 import type { State } from '@/data/storage/store';
-import { messageOf } from '@/lib/errors';
 import { lifecycle } from '@/lib/platform/lifecycle';
 
 import { backups } from '.';
@@ -12,7 +11,7 @@ interface Recovery {
   /** What can be read. It is here only while the user may see it. */
   salvaged?: State;
   isOwnerUnconfirmed?: boolean;
-  failure?: string;
+  failure?: unknown;
 }
 
 export const useRecovery = create<Recovery>(() => ({}));
@@ -25,7 +24,7 @@ export async function openRecovery(): Promise<void> {
     const salvaged = await persistence.salvage();
     show(!salvaged.lock.enabled || (await confirmOwner()) ? { salvaged } : { isOwnerUnconfirmed: true });
   } catch (error) {
-    show({ failure: messageOf(error) });
+    show({ failure: error });
   }
 }
 

@@ -1,6 +1,6 @@
 import { useClock } from '@/data/services/clock';
 import { reportFailure } from '@/data/services/notices';
-import { flushStore } from '@/data/storage/persistence';
+import { saveWhenAway } from '@/data/services/saveWhenAway';
 import { commit, useStore } from '@/data/storage/store';
 import { lifecycle } from '@/lib/platform/lifecycle';
 
@@ -9,11 +9,6 @@ import { countRecords } from './rules';
 
 /** Leaves launch and resume to the screens. */
 const UPKEEP_DELAY_MS = 5000;
-
-/** Away from the screen, timers stop and the app can be killed. A failure shows in the storage banner. */
-function saveIfAway(): void {
-  if (lifecycle.current() !== 'active') void Promise.allSettled([flushStore()]);
-}
 
 function noteFirstRecord(): void {
   const state = useStore.getState();
@@ -31,8 +26,8 @@ export function startBackups(): () => void {
   noteFirstRecord();
   const stops = [
     useStore.subscribe(noteFirstRecord),
-    useStore.subscribe(saveIfAway),
-    lifecycle.subscribe((presence) => (presence === 'active' ? planUpkeep() : saveIfAway())),
+    saveWhenAway(),
+    lifecycle.subscribe((presence) => presence === 'active' && planUpkeep()),
     useClock.subscribe((clock, before) => clock.today !== before.today && planUpkeep()),
     () => clearTimeout(timer),
   ];

@@ -1,0 +1,45 @@
+import { type Cause, KnownError, messageOf } from './errors';
+import { defineMessages, type Language } from './i18n/messages';
+
+const causeMessages = defineMessages({
+  en: {
+    full: 'The device has no room left. Free some space and try again.',
+    denied: 'The device did not allow access to the data.',
+    missing: 'The file is no longer there.',
+    damaged: 'Part of the stored data is missing or damaged.',
+    incomplete: 'The data was not written in full. Check that the device has room.',
+    tooLarge: 'One record is too large to store.',
+    insecure: 'Open the app over https, or at localhost.',
+    unknown: (message: string) => message,
+  },
+  tr: {
+    full: 'Cihazda yer kalmadı. Biraz yer açıp tekrar deneyin.',
+    denied: 'Cihaz, verilere erişime izin vermedi.',
+    missing: 'Dosya artık yerinde değil.',
+    damaged: 'Kayıtlı verilerin bir kısmı eksik ya da bozuk.',
+    incomplete: 'Verilerin tamamı yazılamadı. Cihazda yeterli yer olduğundan emin olun.',
+    tooLarge: 'Kayıtlardan biri saklanamayacak kadar büyük.',
+    insecure: 'Uygulamayı https üzerinden ya da localhost adresinde açın.',
+    unknown: (message) => `Beklenmeyen bir sorun oluştu (teknik ayrıntı: ${message}).`,
+  },
+});
+
+/** SQLite, the phones' file systems and browsers share no error codes, so they are told by their words. */
+const SYSTEM_CAUSES: [Cause, RegExp][] = [
+  ['full', /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space|QuotaExceeded/i],
+  ['damaged', /malformed|corrupt|row too big/i],
+  ['missing', /ENOENT|no such file|file .*does(n.t| not) exist|NotFoundError/i],
+  ['denied', /EACCES|EPERM|permission to (read|save|view|access) (it|the file)|NotReadableError/i],
+];
+
+function causeOf(error: unknown): Cause | undefined {
+  if (error instanceof KnownError) return error.kind;
+  return SYSTEM_CAUSES.find(([, words]) => words.test(String(error)))?.[0];
+}
+
+/** A sentence for the user. What the app cannot explain is quoted, since it is all there is to go on. */
+export function describeError(error: unknown, language: Language): string {
+  const t = causeMessages[language];
+  const cause = causeOf(error);
+  return cause ? t[cause] : t.unknown(messageOf(error));
+}
