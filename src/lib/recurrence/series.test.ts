@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addDays } from '@/lib/dates/days';
+import { addDays, FIRST_DAY, LAST_DAY } from '@/lib/dates/days';
 import { momentOf } from '@/lib/dates/wallClock';
 import { anyRule, dayWithin } from '@test/arbitraryRules';
 import { english, turkish } from '@test/records';
@@ -26,6 +26,17 @@ test('field report 1: a monthly rule returns to its date after a shorter month',
 test('29 February falls on the 28th, and returns in a leap year', () => {
   const series = { start: '2024-02-29', repeat: { freq: 'yearly' } };
   expect(seriesDays(series, '2027-01-01', '2028-12-31')).toEqual(['2027-02-28', '2028-02-29']);
+});
+
+test.each([
+  ['first', FIRST_DAY, (day) => day],
+  ['last', '1900-01-31', (day) => addDays(day, 1)],
+])('the %s day of every month is found, from that very day, in every year', (_, start, firstOfMonth) => {
+  const series = { start, repeat: { freq: 'monthly' } };
+  const days = seriesDays(series, FIRST_DAY, LAST_DAY);
+  expect(days).toHaveLength(1100 * 12);
+  expect(days.filter((day) => !firstOfMonth(day).endsWith('-01'))).toEqual([]);
+  expect(days.flatMap((day) => seriesDays(series, day, day))).toEqual(days);
 });
 
 test('field report 2: 08:00 stays 08:00 across a clock change', () => {

@@ -1,14 +1,11 @@
 import {
   type Day,
-  dateOf,
   type DayNumber,
   dayNumberOf,
   LAST_DAY,
-  monthNumberOf,
   toDay,
   toDayNumber,
   weekdayOfNumber,
-  yearOf,
 } from '@/lib/dates/days';
 
 import { LAST_WEEK, type RepeatRule } from './rule';
@@ -45,27 +42,46 @@ function seekByWeeks(start: DayNumber, { weekdays, every = 1 }: RepeatRule): See
   };
 }
 
-function seekByMonths(startDay: Day, rule: RepeatRule, step: number): Seek {
-  const start = toDayNumber(startDay);
-  const [year, month] = [yearOf(startDay), monthNumberOf(startDay)];
-  const weekday = rule.weekdays?.[0] ?? weekdayOfNumber(start);
+/** Months since January 1970. */
+type MonthNumber = number;
+
+const MEAN_MONTH_DAYS = 365.2425 / 12;
+const monthStarts = new Map<MonthNumber, DayNumber>();
+
+function startOfMonth(month: MonthNumber): DayNumber {
+  let day = monthStarts.get(month);
+  if (day === undefined) {
+    day = dayNumberOf(1970, month + 1, 1);
+    monthStarts.set(month, day);
+  }
+  return day;
+}
+
+/** No month begins more than three days from where the mean puts it. */
+function monthHolding(day: DayNumber): MonthNumber {
+  const month = Math.floor((day + 3) / MEAN_MONTH_DAYS);
+  return day < startOfMonth(month) ? month - 1 : month;
+}
+
+/** The day of a month that a monthly or yearly rule falls on. */
+function dayInMonth(month: MonthNumber, rule: RepeatRule, start: DayNumber, date: number): DayNumber {
+  const first = startOfMonth(month);
+  const last = startOfMonth(month + 1) - 1;
   const week = rule.freq === 'monthly' ? rule.monthWeek : undefined;
-  const date = rule.monthDay ?? dateOf(startDay);
+  if (week === undefined) return first + date <= last ? first + date - 1 : last;
+  const weekday = rule.weekdays?.[0] ?? weekdayOfNumber(start);
+  if (week === LAST_WEEK) return last - ((weekdayOfNumber(last) - weekday + 7) % 7);
+  return first + ((weekday - weekdayOfNumber(first) + 7) % 7) + 7 * (week - 1);
+}
 
-  const dayIn = (monthsOn: number): DayNumber => {
-    const first = dayNumberOf(year, month + monthsOn, 1);
-    const last = dayNumberOf(year, month + monthsOn + 1, 0);
-    if (week === undefined) return Math.min(first + date - 1, last);
-    if (week === LAST_WEEK) return last - ((weekdayOfNumber(last) - weekday + 7) % 7);
-    return first + ((weekday - weekdayOfNumber(first) + 7) % 7) + 7 * (week - 1);
-  };
-
+function seekByMonths(start: DayNumber, rule: RepeatRule, step: number): Seek {
+  const firstMonth = monthHolding(start);
+  const date = rule.monthDay ?? start - startOfMonth(firstMonth) + 1;
   return (from) => {
-    const earliest = Math.max(from, start);
-    const day = toDay(earliest);
-    const monthsOn = roundUp((yearOf(day) - year) * 12 + monthNumberOf(day) - month, step);
-    const candidate = dayIn(monthsOn);
-    return candidate >= earliest ? candidate : dayIn(monthsOn + step);
+    const earliest = from < start ? start : from;
+    const month = firstMonth + roundUp(monthHolding(earliest) - firstMonth, step);
+    const candidate = dayInMonth(month, rule, start, date);
+    return candidate >= earliest ? candidate : dayInMonth(month + step, rule, start, date);
   };
 }
 
@@ -78,9 +94,9 @@ export function seekerFor(start: Day, rule: RepeatRule): Seek {
     case 'weekly':
       return seekByWeeks(toDayNumber(start), rule);
     case 'monthly':
-      return seekByMonths(start, rule, rule.every ?? 1);
+      return seekByMonths(toDayNumber(start), rule, rule.every ?? 1);
     case 'yearly':
-      return seekByMonths(start, rule, 12 * (rule.every ?? 1));
+      return seekByMonths(toDayNumber(start), rule, 12 * (rule.every ?? 1));
   }
 }
 
