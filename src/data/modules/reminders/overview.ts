@@ -1,11 +1,10 @@
 import { outcomesOf } from '@/data/agenda/completions';
 import { type AgendaItem, overdueItems } from '@/data/agenda/missed';
-import { nextOpen, occurrenceOn } from '@/data/agenda/occurrences';
+import { byDueTime, nextOpen, occurrenceOn } from '@/data/agenda/occurrences';
 import type { Plan } from '@/data/agenda/plan';
 import type { Records } from '@/data/registry';
 import type { Day } from '@/lib/dates/days';
 import { memoEach } from '@/lib/memo';
-import { ascending, descending } from '@/lib/order';
 
 import { planOfReminder } from './plans';
 import type { Reminder } from './schema';
@@ -18,7 +17,6 @@ interface Placing {
   standing: Standing;
   /** The next occurrence or, when there is none, one that stands for the reminder. */
   item: AgendaItem;
-  sortKey: string;
 }
 
 export interface OverviewRow extends Placing {
@@ -31,7 +29,7 @@ const placingOf = memoEach((plan: Plan, today: Day): Placing => {
   const overdue = next ? undefined : overdueItems(plan, today)[0];
   const item = next ?? overdue ?? occurrenceOn(plan, plan.start);
   const standing = next ? 'upcoming' : overdue ? 'overdue' : plan.off ? 'off' : 'finished';
-  return { standing, item, sortKey: `${item.dueDay}T${item.time ?? '24'}` };
+  return { standing, item };
 });
 
 /** Every reminder once, by its next occurrence. Finished ones come latest first. */
@@ -41,14 +39,15 @@ export function overview(
 ): Record<Standing, OverviewRow[]> {
   const groups: Record<Standing, OverviewRow[]> = { overdue: [], upcoming: [], off: [], finished: [] };
   for (const reminder of reminders) {
-    const { standing, item, sortKey } = placingOf(
+    const { standing, item } = placingOf(
       planOfReminder(reminder, outcomesOf(completions, reminder.id)),
       today,
     );
-    groups[standing].push({ id: reminder.id, reminder, standing, item, sortKey });
+    groups[standing].push({ id: reminder.id, reminder, standing, item });
   }
   for (const standing of STANDINGS) {
-    groups[standing].sort((standing === 'finished' ? descending : ascending)((row) => row.sortKey));
+    const direction = standing === 'finished' ? -1 : 1;
+    groups[standing].sort((a, b) => direction * byDueTime(a.item, b.item));
   }
   return groups;
 }
