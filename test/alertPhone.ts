@@ -38,8 +38,11 @@ export async function launchAlertPhone({
     },
   };
 
+  const awaitingUnlock: (() => void)[] = [];
+
   const phone = {
     notifier,
+    unlock: () => awaitingUnlock.splice(0).forEach((act) => act()),
     wait: (ms = SETTLE_MS) => jest.advanceTimersByTimeAsync(ms),
     quit() {
       quitLatest?.();
@@ -52,9 +55,10 @@ export async function launchAlertPhone({
       useRinging.setState({ queue: [] });
       useDestination.setState({ href: undefined });
       refreshClock();
-      quitLatest = createScheduler({ notifier, systemAlarms: systemAlarms ?? null, flushStore }).start(
-        lifecycle,
-      );
+      quitLatest = createScheduler(
+        { notifier, systemAlarms: systemAlarms ?? null, flushStore },
+        (act) => void awaitingUnlock.push(act),
+      ).start(lifecycle);
       await phone.wait(LAUNCH_DELAY_MS);
     },
     leave: () => onPresence('background'),

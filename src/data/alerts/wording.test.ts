@@ -27,9 +27,14 @@ test('a dose names the medicine, and offers Taken', () => {
   });
 });
 
-test('under the lock it names no record, and cannot be ticked', () => {
+test('under the lock it names no record, and its Taken leads to the lock', () => {
   const alert = word(dose, { isNeutral: true });
-  expect(alert).toMatchObject({ title: 'Medication time', body: '08:00', actions: { done: undefined } });
+  expect(alert).toMatchObject({
+    title: 'Medication time',
+    body: '08:00',
+    actions: { done: 'Taken' },
+    doneOpensApp: true,
+  });
   expect(JSON.stringify(alert)).not.toMatch(/Sertraline|50 mg/);
 });
 

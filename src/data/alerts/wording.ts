@@ -3,7 +3,7 @@ import type { Settings } from '@/data/settings/schema';
 import { formatRelativeDay, formatTime } from '@/lib/dates/format';
 import { localDay } from '@/lib/dates/wallClock';
 import type { Locale } from '@/lib/i18n/locale';
-import { caption } from '@/lib/i18n/messages';
+import { caption, type Language } from '@/lib/i18n/messages';
 import type { Alert } from '@/lib/platform/notifier/notifier';
 
 import { type PlannedAlert, rings } from './alert';
@@ -24,10 +24,8 @@ function shortened(text: string): string {
   return characters.length > DETAIL_LENGTH ? `${characters.slice(0, DETAIL_LENGTH).join('')}…` : text;
 }
 
-function doneLabelOf(alert: PlannedAlert, { locale: { language }, isNeutral }: Wording): string | undefined {
+function doneLabelOf(alert: PlannedAlert, language: Language): string | undefined {
   if (rings(alert)) return alertMessages[language].dismiss;
-  // Nobody should tick what they cannot see, or change a record from outside the lock.
-  if (isNeutral) return undefined;
   const ownLabel = alert.occurrence.plan.type.doneLabel?.[language];
   // A bill can be paid early, but tomorrow's appointment cannot be done.
   return alert.reason === 'ahead' ? ownLabel : (ownLabel ?? agendaMessages[language].done);
@@ -55,7 +53,9 @@ export function worded(alert: PlannedAlert, wording: Wording, isLast: boolean): 
     body: caption(isLast && t.openForMore, when, detail),
     sound: isAlarm ? 'alarm' : sound,
     channelName: isAlarm ? caption(t.reminders, t.alarm) : caption(t.reminders, t.sounds[sound]),
-    actions: { done: doneLabelOf(alert, wording), snooze: t.snooze },
+    actions: { done: doneLabelOf(alert, locale.language), snooze: t.snooze },
+    // Nobody may change a record from outside the lock.
+    ...(isNeutral && !isAlarm && { doneOpensApp: true }),
     isOnWallClock: alert.reason !== 'snooze',
   };
 }

@@ -141,6 +141,22 @@ test.each([
   check((await startProcess()).state());
 });
 
+test('under the lock, the done button changes nothing until the owner has unlocked', async () => {
+  await (await startProcess()).change({ reminders: [daily()], lock: { enabled: true, showsDetails: false } });
+  quit();
+  phone.lastResponse = phone.respond((await deliver('2027-03-01T09:02'))[0], 'done');
+  const app = await startProcess();
+  const { send, readClocks } = require('../lock/session');
+  const prompt = (result) => {
+    send({ type: 'promptStarted', at: readClocks() });
+    send({ type: 'promptEnded', result, at: readClocks() });
+  };
+  prompt('cancelled');
+  expect(app.state().completions).toEqual([]);
+  prompt('verified');
+  expect(app.state().completions).toMatchObject([{ doneAt: '2027-03-01T09:02:00.000Z' }]);
+});
+
 test('the background task refills the schedule with no screen', async () => {
   await (await startProcess()).change({ reminders: [daily()] });
   await deliver('2027-03-20T12:00');

@@ -120,6 +120,27 @@ describe('a pass', () => {
     expect(phone.notifier.calls).toEqual(calls);
   });
 
+  test.each([
+    ['adding', 10, 1],
+    ['ticking', 10, 1],
+    // The 60th comes or goes, and the request to open the app moves to the new last one.
+    ['adding', 100, 3],
+    ['ticking', 100, 3],
+  ])('%s one of %i makes one call for each alert that changes, which is %i', async (edit, count, calls) => {
+    const phone = await launch('2027-03-01T08:00', many().slice(0, count));
+    const { reminders } = useStore.getState();
+    const before = new Map(phone.notifier.scheduled);
+    phone.notifier.calls = [];
+    if (edit === 'ticking') tick(reminders[5], '2027-03-02');
+    else commit({ reminders: [...reminders, reminder({ startAt: '2027-03-02T05:30' })] });
+    await phone.wait();
+    const after = phone.notifier.scheduled;
+    const changed = [...new Set([...before.keys(), ...after.keys()])].filter(
+      (id) => JSON.stringify(before.get(id)) !== JSON.stringify(after.get(id)),
+    );
+    expect([changed.length, phone.notifier.calls.length]).toEqual([calls, calls]);
+  });
+
   test('changes nothing at a resume or a relaunch', async () => {
     const phone = await launch('2027-03-01T08:00', many());
     phone.notifier.calls = [];
@@ -310,14 +331,34 @@ describe('answers', () => {
     expect(useStore.getState().completions).toEqual([]);
   });
 
-  test('turning the lock on empties the tray, and an old Done only opens the item', async () => {
-    const { phone, answer } = await fired(atNine({ repeat: DAILY, title: 'Therapy' }));
-    await phone.change({ lock: { enabled: true, showsDetails: false } });
+  const LOCKED = { lock: { enabled: true, showsDetails: false } };
+
+  test('turning the lock on empties the tray, and no later alert names a record', async () => {
+    const { phone } = await fired(atNine({ repeat: DAILY, title: 'Therapy' }));
+    await phone.change(LOCKED);
     expect(phone.notifier.tray.size).toBe(0);
     expect(JSON.stringify(phone.notifier.list())).not.toContain('Therapy');
+  });
+
+  test('under the lock, Done counts once the app is unlocked, and can be undone', async () => {
+    const { phone, answer } = await fired(atNine(), LOCKED);
     await answer('done');
+    await phone.wait(20_000);
     expect(useStore.getState().completions).toEqual([]);
-    expect(useDestination.getState().href).toBeDefined();
+    phone.unlock();
+    expect(useStore.getState().completions).toMatchObject([{ occurrenceDate: '2027-03-01' }]);
+    undoLast();
+    expect(useStore.getState().completions).toEqual([]);
+  });
+
+  test('a Done that nobody unlocked for only opens the item', async () => {
+    const record = atNine();
+    const { phone, answer } = await fired(record, LOCKED);
+    await answer('done');
+    await phone.wait(61_000);
+    phone.unlock();
+    expect(useStore.getState().completions).toEqual([]);
+    expect(useDestination.getState().href).toMatchObject({ params: { id: record.id } });
   });
 
   test('a new time ends a snooze, and Undo of a tick brings one back', async () => {

@@ -5,7 +5,7 @@ import type { Lifecycle } from '@/lib/platform/lifecycle';
 import { useClock } from '../clock';
 import { currentContext, currentPlans } from '../context';
 import { reportFailure } from '../notices';
-import { handleAlertEvent } from './events';
+import { handleAlertEvent, type WhenUnlocked } from './events';
 import { type AlertAdapters, createPass } from './pass';
 import { useAlertStatus } from './status';
 import { takeSystemEvents } from './syncSystemAlarms';
@@ -38,7 +38,7 @@ async function glance({ notifier, systemAlarms, flushStore }: AlertAdapters): Pr
   await takeSystemEvents(systemAlarms, flushStore);
 }
 
-export function createScheduler(adapters: AlertAdapters): Scheduler {
+export function createScheduler(adapters: AlertAdapters, whenUnlocked: WhenUnlocked): Scheduler {
   const pass = createPass(adapters);
   let latest: Promise<boolean> = Promise.resolve(true);
   let queued: Promise<boolean> | undefined;
@@ -111,7 +111,7 @@ export function createScheduler(adapters: AlertAdapters): Scheduler {
         noteChange(SETTLE_MS);
       }),
       adapters.notifier.subscribe((event) => {
-        handleAlertEvent(event, new Date());
+        handleAlertEvent(event, new Date(), whenUnlocked);
         refillNow();
       }),
     ];
