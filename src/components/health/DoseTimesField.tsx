@@ -9,8 +9,8 @@ import type { FieldProps } from '@/components/form/useForm';
 import { useTexts } from '@/components/hooks/context';
 import { Button, IconButton } from '@/components/ui/Button';
 import { useLayout } from '@/components/ui/layout';
-import { suggestedTime } from '@/data/modules/health/doses';
 import { healthMessages } from '@/data/modules/health/messages';
+import { suggestedTime } from '@/data/modules/health/times';
 import type { Time } from '@/lib/dates/wallClock';
 import { size } from '@/theme/tokens';
 

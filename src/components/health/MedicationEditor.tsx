@@ -7,8 +7,8 @@ import { useTexts, useToday } from '@/components/hooks/context';
 import { Toggle } from '@/components/ui/Toggle';
 import { medicationLabel } from '@/data/modules/health';
 import { saveMedication } from '@/data/modules/health/actions';
-import { FIRST_DOSE_TIME } from '@/data/modules/health/doses';
 import { healthMessages } from '@/data/modules/health/messages';
+import { FIRST_DOSE_TIME } from '@/data/modules/health/times';
 
 import { DoseTimesField } from './DoseTimesField';
 

@@ -1,11 +1,13 @@
 import { completeOccurrence, reopenOccurrence, skipOccurrence } from '@/data/agenda/actions';
 import { undoLast } from '@/data/services/notices';
 import { deleteRecord } from '@/data/storage/actions';
+import { problemsOf } from '@/lib/validation/check';
 import { launchAlertPhone } from '@test/alertPhone';
 import { calendarDay, dashboard, nextAlertTimes, openOrganizer, stored, tileOf } from '@test/organizer';
 
 import { saveMedication } from './actions';
 import { appointmentsAround } from './lists';
+import { medicationSchema } from './schema';
 
 const TODAY = '2027-03-10';
 
@@ -15,9 +17,9 @@ function takeMedication(times: string[], fields = {}) {
   openOrganizer(`${TODAY}T10:00`, { medications: [{ ...iron, times, ...fields }] });
 }
 
-function edit(changes: object) {
+function edit(changes: object, today = TODAY) {
   const [previous] = stored().medications;
-  saveMedication({ ...previous, ...changes }, previous, TODAY);
+  saveMedication({ ...previous, ...changes }, previous, today);
 }
 
 const dueTimes = () => dashboard().timed.map(({ time }) => time);
@@ -148,12 +150,49 @@ describe('changing the times after a dose was taken', () => {
     expect(dueTimes()).toEqual(['20:00']);
   });
 
-  test('earlier days still show as taken', () => {
+  const dosesOn = (day: string) => calendarDay(day).map(({ time, outcome }) => [time, outcome !== undefined]);
+
+  test.each([[['11:00', '20:00']], [['20:00']], [['08:00', '14:00', '20:00']]])(
+    'with %j from today on, earlier days keep what was taken and missed',
+    (times) => {
+      takeMedication(['08:00', '20:00']);
+      take('08:00', '2027-03-09');
+      edit({ times: ['06:00'] });
+      edit({ times });
+      expect(dosesOn('2027-03-09')).toEqual([
+        ['08:00', true],
+        ['20:00', false],
+      ]);
+      expect(dosesOn('2027-03-08')).toEqual([
+        ['08:00', false],
+        ['20:00', false],
+      ]);
+      expect(dueTimes()).toEqual(times);
+      expect(nextAlertTimes().map((at) => at.slice(11))).toEqual(
+        Array(60).fill(expect.stringMatching(times.join('|'))),
+      );
+      expect(problemsOf(medicationSchema, stored().medications[0])).toEqual({});
+    },
+  );
+
+  test('a dose taken today stays done when its time is removed', () => {
+    takeMedication(['08:00', '20:00']);
+    take('08:00');
+    edit({ times: ['20:00'] });
+    expect(dosesOn(TODAY)).toEqual([
+      ['08:00', true],
+      ['20:00', false],
+    ]);
+    expect(dosesOn('2027-03-11')).toEqual([['20:00', false]]);
+  });
+
+  test('the days of a pause have no doses, and the days before it keep theirs', () => {
     takeMedication(['08:00']);
-    take('08:00', '2027-03-09');
-    edit({ times: ['11:00'] });
-    expect(calendarDay('2027-03-09')).toMatchObject([{ outcome: { skipped: false } }]);
-    expect(dueTimes()).toEqual(['11:00']);
+    edit({ active: false }, '2027-03-05');
+    expect(dosesOn('2027-03-04')).toHaveLength(1);
+    edit({ active: true });
+    const days = ['2027-03-04', '2027-03-05', '2027-03-09', TODAY];
+    expect(days.map((day) => dosesOn(day).length)).toEqual([1, 0, 0, 1]);
   });
 });
 

@@ -5,7 +5,8 @@ import { caption } from '@/lib/i18n/messages';
 import { memoEach } from '@/lib/memo';
 
 import { appointmentEditor, appointmentType, planOfAppointment } from './appointments';
-import { dosePlans, isDose, medicationEditor, withDoseLog } from './doses';
+import { withDoseLog } from './doseLogs';
+import { dosePlans, isDose, medicationEditor } from './doses';
 import { appointmentsAround, medicationsByUse } from './lists';
 import { healthMessages } from './messages';
 import {

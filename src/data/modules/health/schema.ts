@@ -21,7 +21,9 @@ export const medicationSchema = object({
   startDate: day(),
   endDate: endDay('startDate').optional(),
   active: flag(),
-  /** When it was added, resumed or given other times. Earlier doses were not missed. */
+  /** The times that applied before each day on which they changed, oldest first. A pause has none. */
+  earlierTimes: array(object({ before: day(), times: array(time()).defined() })).optional(),
+  /** Release 1.0.0 wrote this. It is kept, and nothing reads it. */
   trackedFrom: day().optional(),
 });
 

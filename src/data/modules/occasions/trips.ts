@@ -2,8 +2,8 @@ import type { Href } from 'expo-router';
 
 import { NO_OUTCOMES } from '@/data/agenda/completions';
 import type { Outcomes, Plan, PlanType } from '@/data/agenda/plan';
+import { aroundToday } from '@/lib/aroundToday';
 import { addDays, type Day } from '@/lib/dates/days';
-import { partition, sortedBy } from '@/lib/groups';
 import { memoEach, memoLast } from '@/lib/memo';
 
 import type { Trip } from './schema';
@@ -51,11 +51,11 @@ export const plansOfTrip = memoEach(
   },
 );
 
-/** Each part begins with the one nearest to today. A trip under way is upcoming. */
-export const tripsAround = memoLast((trips: readonly Trip[], today: Day) => {
-  const [upcoming, past] = partition(
-    sortedBy(trips, ({ startDate }) => startDate),
-    ({ endDate }) => endDate >= today,
-  );
-  return { upcoming, past: past.reverse() };
-});
+export const tripsAround = memoLast((trips: readonly Trip[], today: Day) =>
+  aroundToday(
+    trips,
+    today,
+    ({ startDate }) => startDate,
+    ({ endDate }) => endDate,
+  ),
+);
