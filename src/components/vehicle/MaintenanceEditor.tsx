@@ -13,6 +13,8 @@ import { Choices } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { glyphs } from '@/components/ui/glyphs';
 import { saveMaintenance } from '@/data/modules/vehicle/actions';
+import { vehicleEditor } from '@/data/modules/vehicle/links';
+import { nextDueProblems } from '@/data/modules/vehicle/readings';
 import type { Maintenance } from '@/data/modules/vehicle/schema';
 import { typeSuggestions } from '@/data/modules/vehicle/services';
 import { findRecord } from '@/data/storage/records';
@@ -58,7 +60,7 @@ export function MaintenanceEditor(): ReactNode {
   if (!vehicle) {
     return (
       <Sheet title={t.maintenance}>
-        <EmptyState icon={glyphs.vehicle} {...t.noVehicles} onAdd={() => router.replace('/vehicle/edit')} />
+        <EmptyState icon={glyphs.vehicle} {...t.noVehicles} onAdd={() => router.replace(vehicleEditor())} />
       </Sheet>
     );
   }
@@ -68,6 +70,7 @@ export function MaintenanceEditor(): ReactNode {
       title={t.maintenance}
       blank={{ vehicleId: vehicle.id, type: '', date: today, currency }}
       nameOf={({ type }) => type}
+      check={nextDueProblems}
       onSave={save}
       alerts
     >

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { RecordEditor } from '@/components/form/RecordEditor';
 import { NumberField, TextField, TitleField } from '@/components/form/TextField';
 import { useTexts } from '@/components/hooks/context';
-import { vehiclePage } from '@/data/modules/vehicle/plans';
+import { vehiclePage } from '@/data/modules/vehicle/links';
 import type { Vehicle } from '@/data/modules/vehicle/schema';
 import { saveRecord } from '@/data/storage/actions';
 

@@ -9,7 +9,7 @@ import { section } from '@/components/ui/CardList';
 import { glyphs } from '@/components/ui/glyphs';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
-import { maintenanceEditor } from '@/data/modules/vehicle/plans';
+import { maintenanceEditor, vehicleEditor } from '@/data/modules/vehicle/links';
 import type { Maintenance, Vehicle } from '@/data/modules/vehicle/schema';
 import {
   comingServices,
@@ -41,7 +41,7 @@ function ServiceRow({ service }: { service: Service }): ReactNode {
       title={type}
       caption={caption(due && t.due, t.dateOrDistance(limits))}
       captionTone={due ? 'olive' : undefined}
-      onPress={() => router.push(maintenanceEditor(id))}
+      onPress={() => router.push(maintenanceEditor({ id }))}
       testID="service-row"
     />
   );
@@ -58,7 +58,7 @@ function MaintenanceRow({ record }: { record: Maintenance }): ReactNode {
         odometerKm !== undefined && formatKm(odometerKm, locale.language),
       )}
       value={costMinor ? formatMoney(costMinor, record.currency ?? currency, locale.language) : undefined}
-      onPress={() => router.push(maintenanceEditor(id))}
+      onPress={() => router.push(maintenanceEditor({ id }))}
       testID="maintenance-row"
     />
   );
@@ -81,11 +81,11 @@ function ServiceBook({ vehicle: { id, name, plate, odometerKm } }: { vehicle: Ve
           kind="link"
           icon={Pencil}
           label={t.editVehicle}
-          onPress={() => router.push({ pathname: '/vehicle/edit', params: { id } })}
+          onPress={() => router.push(vehicleEditor(id))}
           testID="edit"
         />
       }
-      onAdd={() => router.push({ pathname: '/vehicle/maintenance-edit', params: { vehicleId: id } })}
+      onAdd={() => router.push(maintenanceEditor({ vehicleId: id }))}
       rows={[...section(t.upcoming, soonestFirst(services ?? [], today)), ...section(t.history, history)]}
       renderRow={(row) => ('record' in row ? <ServiceRow service={row} /> : <MaintenanceRow record={row} />)}
       empty={{ icon: glyphs.service, ...t.noRecords }}

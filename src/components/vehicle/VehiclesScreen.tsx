@@ -5,7 +5,7 @@ import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { glyphs } from '@/components/ui/glyphs';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
-import { vehiclePage } from '@/data/modules/vehicle/plans';
+import { vehicleEditor, vehiclePage } from '@/data/modules/vehicle/links';
 import type { Vehicle } from '@/data/modules/vehicle/schema';
 import { comingServices, formatKm, isDue } from '@/data/modules/vehicle/services';
 import { useStore } from '@/data/storage/store';
@@ -36,7 +36,7 @@ export function VehiclesScreen(): ReactNode {
   return (
     <ListScreen
       title={t.vehicle}
-      onAdd={() => router.push('/vehicle/edit')}
+      onAdd={() => router.push(vehicleEditor())}
       rows={vehicles}
       renderRow={(vehicle: Vehicle) => <VehicleRow vehicle={vehicle} />}
       empty={{ icon: glyphs.vehicle, ...t.noVehicles }}

@@ -2,9 +2,11 @@ import { defineCollection, defineModule, type SearchEntry } from '@/data/module'
 import type { Localized } from '@/lib/i18n/messages';
 import { memoEach } from '@/lib/memo';
 
-import { maintenanceEditor, servicePlans, serviceType, settleService, vehiclePage } from './plans';
+import { maintenanceEditor, vehiclePage } from './links';
+import { servicePlans, serviceType } from './plans';
 import { type Maintenance, maintenanceSchema, type Vehicle, vehicleSchema } from './schema';
 import { comingServices, isDue } from './services';
+import { settleService } from './ticks';
 
 const servicesDue: Localized<(count: number) => string> = {
   en: (count) => (count === 1 ? 'service due' : 'services due'),
@@ -19,12 +21,15 @@ const vehicleEntry = memoEach(({ id, name, plate }: Vehicle): SearchEntry => ({
   href: vehiclePage(id),
 }));
 
-const maintenanceEntry = memoEach(({ id, type }: Maintenance): SearchEntry => ({
-  id,
-  glyph: 'service',
-  title: type,
-  href: maintenanceEditor(id),
-}));
+const maintenanceEntry = memoEach(
+  ({ id, type }: Maintenance, vehicleName: string | undefined): SearchEntry => ({
+    id,
+    glyph: 'service',
+    title: type,
+    text: vehicleName,
+    href: maintenanceEditor({ id }),
+  }),
+);
 
 export const vehicleModule = defineModule({
   name: 'vehicle',
@@ -51,8 +56,11 @@ export const vehicleModule = defineModule({
   },
   plans: servicePlans,
   settle: settleService,
-  searchEntries: ({ vehicles, maintenance }) => [
-    ...vehicles.map((vehicle) => vehicleEntry(vehicle)),
-    ...maintenance.map((record) => maintenanceEntry(record)),
-  ],
+  searchEntries({ vehicles, maintenance }) {
+    const names = new Map(vehicles.map(({ id, name }) => [id, name]));
+    return [
+      ...vehicles.map((vehicle) => vehicleEntry(vehicle)),
+      ...maintenance.map((record) => maintenanceEntry(record, names.get(record.vehicleId))).reverse(),
+    ];
+  },
 });

@@ -1,42 +1,18 @@
-import type { Href } from 'expo-router';
-
-import { outcomesOf, withCompletion } from '@/data/agenda/completions';
-import type { Completion } from '@/data/agenda/completionSchema';
-import {
-  type Occurrence,
-  ON_TIME,
-  type Outcome,
-  type Outcomes,
-  type Plan,
-  type PlanType,
-} from '@/data/agenda/plan';
+import { outcomesOf } from '@/data/agenda/completions';
+import { ON_TIME, type Outcomes, type Plan, type PlanType } from '@/data/agenda/plan';
 import type { ModuleContext } from '@/data/module';
-import { addDays, type Day, daysBetween, earlierDay, LAST_DAY } from '@/lib/dates/days';
-import { localDay } from '@/lib/dates/wallClock';
+import type { Day } from '@/lib/dates/days';
 import { memoEach, memoLast } from '@/lib/memo';
-import { newId } from '@/lib/platform/ids';
 
-import { KM_LIMIT, type Maintenance, type Vehicle } from './schema';
-import { comingServices, isDueByOdometer, type Service } from './services';
-
-interface Garage {
-  vehicles: readonly Vehicle[];
-  maintenance: readonly Maintenance[];
-  completions: readonly Completion[];
-}
-
-export const vehiclePage = (id: string): Href => ({ pathname: '/vehicle/detail', params: { id } });
-
-export const maintenanceEditor = (id: string): Href => ({
-  pathname: '/vehicle/maintenance-edit',
-  params: { id },
-});
+import { maintenanceEditor } from './links';
+import type { Maintenance, Vehicle } from './schema';
+import { comingServices, type Garage, isDueByOdometer, type Service } from './services';
 
 export const serviceType: PlanType = {
   glyph: 'service',
   label: { en: 'Vehicle service', tr: 'Araç bakımı' },
   whenMissed: 'each',
-  editor: (plan) => maintenanceEditor(plan.sourceId),
+  editor: (plan) => maintenanceEditor({ id: plan.sourceId }),
 };
 
 function planOf(record: Maintenance, vehicle: Vehicle, start: Day, outcomes: Outcomes): Plan {
@@ -86,43 +62,4 @@ export function servicePlans(
     .flat()
     .flatMap((service) => openPlan(service, outcomesOf(completions, service.record.id)) ?? [])
     .concat(donePlans(vehicles, maintenance));
-}
-
-/** The record of a service done now, which calls for the next one after the same time and distance. */
-function followUp(
-  record: Maintenance,
-  { odometerKm }: Vehicle,
-  dueDay: Day,
-  { doneAt }: Outcome,
-): Maintenance {
-  const date = localDay(new Date(doneAt));
-  const days = record.nextDueDate ? daysBetween(record.date, record.nextDueDate) : 0;
-  const distance = (record.nextDueKm ?? 0) - (record.odometerKm ?? Infinity);
-  return {
-    id: newId(),
-    vehicleId: record.vehicleId,
-    type: record.type,
-    date,
-    odometerKm,
-    ...(days > 0 && { nextDueDate: earlierDay(addDays(date, days), LAST_DAY) }),
-    ...(distance > 0 && { nextDueKm: Math.min(odometerKm + distance, KM_LIMIT) }),
-    ticked: { maintenanceId: record.id, dueDay, doneAt },
-  };
-}
-
-/** A tick logs the service, once. Taking it back removes that record. */
-export function settleService(
-  garage: Garage,
-  occurrence: Occurrence,
-  outcome: Outcome | undefined,
-): Partial<Garage> {
-  const { vehicles, maintenance, completions } = garage;
-  const { plan, day } = occurrence;
-  const written = maintenance.find(({ ticked }) => ticked?.maintenanceId === plan.id);
-  if (written) return outcome ? {} : { maintenance: maintenance.filter((other) => other !== written) };
-  if (!outcome || outcome.skipped) return { completions: withCompletion(completions, occurrence, outcome) };
-
-  const record = maintenance.find(({ id }) => id === plan.id);
-  const vehicle = vehicles.find(({ id }) => id === record?.vehicleId);
-  return record && vehicle ? { maintenance: [...maintenance, followUp(record, vehicle, day, outcome)] } : {};
 }

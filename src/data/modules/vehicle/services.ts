@@ -1,3 +1,4 @@
+import type { Completion } from '@/data/agenda/completionSchema';
 import { type Day, LAST_DAY } from '@/lib/dates/days';
 import { groupBy, sortedBy } from '@/lib/groups';
 import type { Language } from '@/lib/i18n/messages';
@@ -6,6 +7,13 @@ import { groupDigits } from '@/lib/money/format';
 import { fold } from '@/lib/text/fold';
 
 import type { Maintenance, Vehicle } from './schema';
+
+/** The records that Vehicle reads and writes. */
+export interface Garage {
+  vehicles: readonly Vehicle[];
+  maintenance: readonly Maintenance[];
+  completions: readonly Completion[];
+}
 
 /** The next service that a maintenance record calls for. */
 export interface Service {

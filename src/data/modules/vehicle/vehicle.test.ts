@@ -5,6 +5,7 @@ import { problemsOf } from '@/lib/validation/check';
 import { agendaUntil, noonOn, startWith, stored } from '@test/organizer';
 
 import { saveMaintenance } from './actions';
+import { nextDueProblems } from './readings';
 import { type Maintenance, maintenanceSchema, type Vehicle } from './schema';
 import { comingServices, isDue, typeSuggestions } from './services';
 
@@ -73,12 +74,30 @@ test('a skipped service logs nothing', () => {
   expect(agendaUntil('2027-07-03').openDays).toEqual([]);
 });
 
-test('a record’s reading moves the odometer on, and never back', () => {
+test('a record’s reading moves the odometer on, and an older one never back', () => {
   startWith({ vehicles: [car] });
   saveMaintenance(oil);
   expect(stored().vehicles).toEqual([car]);
   saveMaintenance({ ...oil, odometerKm: 86000 });
   expect(stored().vehicles).toMatchObject([{ odometerKm: 86000 }]);
+});
+
+test('correcting a mistyped reading takes the odometer back, to no less than another record’s', () => {
+  startWith({ vehicles: [car], maintenance: [{ ...oil, odometerKm: 84200 }] });
+  const readings = [849000, 84900, 80000].map((odometerKm) => {
+    saveMaintenance({ ...oil, id: 'tyres', odometerKm });
+    return stored().vehicles[0]?.odometerKm;
+  });
+  expect(readings).toEqual([849000, 84900, 84200]);
+});
+
+test('a next service cannot lie before its record', () => {
+  expect(nextDueProblems(oil)).toEqual({});
+  expect(nextDueProblems({ ...oil, odometerKm: undefined, nextDueKm: 10000 })).toEqual({});
+  expect(nextDueProblems({ ...oil, nextDueKm: 10000, nextDueDate: '2026-06-30' })).toMatchObject({
+    nextDueKm: { code: 'tooSmall', limit: 75000 },
+    nextDueDate: { code: 'endBeforeStart' },
+  });
 });
 
 test('deleting a vehicle takes its records and services, and undo brings them back', () => {
