@@ -1,4 +1,4 @@
-import { expect, save, test } from './support/app';
+import { backupOf, expect, restore, save, test } from './support/app';
 import { addEditDeleteUndo, addEditDeleteUndoParent, addRecord } from './support/records';
 
 test.beforeEach(({ page }) => page.goto('/pets-plants'));
@@ -45,4 +45,26 @@ test('a care task begun on the dashboard asks whose it is', async ({ page }) => 
   await page.getByTestId('field-action').pressSequentially('veterinary drops');
   await save(page);
   await expect(page.getByTestId('agenda-row')).toContainText('Tekir: veterinary drops');
+});
+
+test('a new task’s rule suits its action until the user sets one', async ({ page }) => {
+  await addRecord(page, { name: 'Tekir' });
+  await page.getByTestId('add').filter({ visible: true }).click();
+  await page.getByTestId('action-vet').click();
+  await expect(page.getByTestId('repeat-yearly')).toBeChecked();
+  await page.getByTestId('repeat-monthly').click();
+  await page.getByTestId('action-feed').click();
+  await expect(page.getByTestId('repeat-monthly')).toBeChecked();
+});
+
+test('the chooser draws only the first of many plants', async ({ page }) => {
+  const careSubjects = Array.from({ length: 500 }, (_, i) => ({
+    id: `p${i}`,
+    kind: 'plant',
+    name: `Fern ${i}`,
+  }));
+  await restore(page, backupOf({ careSubjects }));
+  await page.goto('/pets-plants/task-edit');
+  await expect(page.getByTestId('subject-choice').first()).toBeInViewport();
+  expect(await page.getByTestId('subject-choice').count()).toBeLessThan(100);
 });

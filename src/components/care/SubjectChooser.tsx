@@ -1,19 +1,23 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { Sheet } from '@/components/form/Sheet';
 import { useTexts } from '@/components/hooks/context';
 import { Button } from '@/components/ui/Button';
 import { glyphs } from '@/components/ui/glyphs';
+import { useLayout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { subjectEditor } from '@/data/modules/care/links';
 import { careMessages } from '@/data/modules/care/messages';
 import { useStore } from '@/data/storage/store';
 
+const ROWS_ON_A_TABLET = 30;
+
 /** The first step of a care task that was begun away from any pet or plant. */
 export function SubjectChooser(): ReactNode {
+  const layout = useLayout();
   const t = useTexts(careMessages);
   const subjects = useStore((state) => state.careSubjects);
   const footer = (
@@ -25,17 +29,21 @@ export function SubjectChooser(): ReactNode {
     />
   );
   return (
-    <Sheet title={subjects.length > 0 ? t.chooseSubject : t.noSubjects} footer={footer}>
-      <View>
-        {subjects.map(({ id, kind, name }) => (
+    <Sheet title={subjects.length > 0 ? t.chooseSubject : t.noSubjects} footer={footer} isList>
+      <FlatList
+        data={subjects}
+        renderItem={({ item: { id, kind, name } }) => (
           <Row
-            key={id}
             icon={glyphs[kind]}
             title={name}
             onPress={() => router.setParams({ subjectId: id })}
+            testID="subject-choice"
           />
-        ))}
-      </View>
+        )}
+        initialNumToRender={ROWS_ON_A_TABLET}
+        windowSize={3}
+        contentContainerStyle={[layout.column, layout.scrollEnds]}
+      />
     </Sheet>
   );
 }

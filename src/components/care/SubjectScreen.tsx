@@ -17,6 +17,7 @@ import { careMessages } from '@/data/modules/care/messages';
 import type { CareSubject } from '@/data/modules/care/schema';
 import { actionName } from '@/data/modules/care/tasks';
 import { commonMessages } from '@/lib/i18n/common';
+import { caption } from '@/lib/i18n/messages';
 import { describeRepeat } from '@/lib/recurrence/describe';
 
 import { useDueTasks } from './useDueTasks';
@@ -30,9 +31,8 @@ function TaskRow({ due }: { due: DueTask }): ReactNode {
   return (
     <Row
       title={title}
-      caption={describeRepeat(repeat, nextDue, context.locale)}
-      value={describeDue(due, context)}
-      valueTone={due.isOverdue ? 'olive' : 'textSecond'}
+      caption={caption(describeDue(due, context), describeRepeat(repeat, nextDue, context.locale))}
+      captionTone={due.isOverdue ? 'olive' : undefined}
       trailing={
         waiting && (
           <CheckMark

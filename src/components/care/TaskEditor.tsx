@@ -6,25 +6,30 @@ import { ChoiceField } from '@/components/form/Field';
 import { RecordEditor } from '@/components/form/RecordEditor';
 import { RepeatField } from '@/components/form/RepeatField';
 import { TextField } from '@/components/form/TextField';
-import type { FieldProps } from '@/components/form/useForm';
+import type { Form } from '@/components/form/useForm';
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
 import { careMessages } from '@/data/modules/care/messages';
 import type { CareSubject, CareTask } from '@/data/modules/care/schema';
-import { actionName, CARE_ACTIONS, careTaskLabel, knownAction, tracked } from '@/data/modules/care/tasks';
+import {
+  actionName,
+  CARE_ACTIONS,
+  careTaskLabel,
+  knownAction,
+  tracked,
+  usualCare,
+} from '@/data/modules/care/tasks';
 import { saveRecord } from '@/data/storage/actions';
 import { findRecord } from '@/data/storage/records';
 import { useStore } from '@/data/storage/store';
+import { followingDate } from '@/lib/recurrence/anchor';
 
 import { SubjectChooser } from './SubjectChooser';
 
-const USUAL_CARE: Record<CareSubject['kind'], Partial<CareTask>> = {
-  pet: { action: 'feed', repeat: { freq: 'daily' } },
-  plant: { action: 'water', repeat: { freq: 'weekly' } },
-};
-
-function ActionField(field: FieldProps<string>): ReactNode {
+/** `subject` is given for a new task, whose rule follows the action until the user sets one. */
+function ActionField({ form, subject }: { form: Form<CareTask>; subject?: CareSubject }): ReactNode {
   const t = useTexts(careMessages);
+  const field = form.field('action');
   // Not read from the value: "veterinary" passes through "vet" while it is typed.
   const [isOwn, setIsOwn] = useState(!knownAction(field.value));
   const options = [
@@ -34,7 +39,9 @@ function ActionField(field: FieldProps<string>): ReactNode {
   const choose = (action: string): void => {
     if (action === 'other' && isOwn) return;
     setIsOwn(action === 'other');
-    field.onChange(knownAction(action) ?? '');
+    const [from, to] = [knownAction(field.value), knownAction(action)];
+    const isUsual = subject && form.values.repeat === usualCare(subject, from).repeat;
+    form.set(isUsual && to ? usualCare(subject, to) : { action: to ?? '' });
   };
   return (
     <>
@@ -70,7 +77,7 @@ export function TaskEditor(): ReactNode {
     <RecordEditor
       collection="careTasks"
       title={title}
-      blank={{ ...(subject && USUAL_CARE[subject.kind]), subjectId, nextDue: today }}
+      blank={{ ...(subject && usualCare(subject)), subjectId, nextDue: today }}
       nameOf={({ action }) => actionName(action, locale.language)}
       onSave={(task, previous) => saveRecord('careTasks', tracked(task, previous, today))}
       alerts
@@ -78,8 +85,14 @@ export function TaskEditor(): ReactNode {
       {(form) => (
         <>
           <SubjectName id={form.values.subjectId} />
-          <ActionField {...form.field('action')} />
-          <DateField label={t.firstDate} {...form.field('nextDue')} />
+          <ActionField form={form} subject={subject} />
+          <DateField
+            label={t.firstDate}
+            {...form.field('nextDue')}
+            onChange={(nextDue) =>
+              form.set({ nextDue, repeat: followingDate(form.values.repeat, form.values.nextDue, nextDue) })
+            }
+          />
           <RepeatField required start={form.values.nextDue} {...form.field('repeat')} />
         </>
       )}

@@ -5,6 +5,7 @@ import type { Day } from '@/lib/dates/days';
 import { groupBy } from '@/lib/groups';
 import type { Language } from '@/lib/i18n/messages';
 import { memoEach, memoLast } from '@/lib/memo';
+import type { RepeatRule } from '@/lib/recurrence/rule';
 
 import { taskEditor } from './links';
 import { careMessages } from './messages';
@@ -18,7 +19,24 @@ export interface CareRecords {
 
 export const CARE_ACTIONS = ['feed', 'water', 'vet', 'fertilize'] as const;
 
-export const knownAction = (action: string): (typeof CARE_ACTIONS)[number] | undefined =>
+type CareAction = (typeof CARE_ACTIONS)[number];
+
+const USUAL_REPEATS: Record<CareAction, RepeatRule> = {
+  feed: { freq: 'daily' },
+  water: { freq: 'weekly' },
+  vet: { freq: 'yearly' },
+  fertilize: { freq: 'monthly' },
+};
+
+/** What a new task starts as. Pets are watered as often as they are fed. */
+export function usualCare(
+  { kind }: CareSubject,
+  action: CareAction = kind === 'pet' ? 'feed' : 'water',
+): Pick<CareTask, 'action' | 'repeat'> {
+  return { action, repeat: USUAL_REPEATS[kind === 'pet' && action === 'water' ? 'feed' : action] };
+}
+
+export const knownAction = (action: string): CareAction | undefined =>
   CARE_ACTIONS.find((known) => known === action);
 
 export function actionName(action: string, language: Language): string {
