@@ -60,14 +60,15 @@ export const AgendaRow = memo(function AgendaRow({ item, listDay, isLate, name }
   const { glyph, label, doneLabel } = plan.type;
   const snoozeEnd = useSnoozeEnd(item);
   const tone = isLate ? 'olive' : 'textThird';
+  const detail = outcome?.detail ?? plan.detail;
   const details = caption(
     dueDay !== listDay && formatRelativeDay(dueDay, today, locale),
     time && formatTime(time, locale),
     snoozeEnd ? t.snoozedUntil(formatTime(snoozeEnd, locale)) : isLate && dueDay === listDay && t.overdue,
     missedCount !== undefined && t.missedTimes(missedCount),
     outcome?.skipped && t.skipped,
-    glyph !== 'reminder' && !plan.detail && label[locale.language],
-    plan.detail?.slice(0, 200),
+    glyph !== 'reminder' && !detail && label[locale.language],
+    detail?.slice(0, 200),
   );
   return (
     <View style={styles.row} testID={`${name}-row`}>

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { AgendaRow } from '@/components/agenda/AgendaRow';
 import { useModuleContext, useTexts } from '@/components/hooks/context';
@@ -49,9 +49,7 @@ export function CalendarScreen(): ReactNode {
   const now = useClock((clock) => clock.time);
   // Until a day is chosen, the selection follows today over midnight.
   const [chosen, choose] = useState<Day>();
-  const selected = chosen ?? today;
-  // The grid answers a tap first; the day's rows follow.
-  const listDay = useDeferredValue(selected);
+  const listDay = chosen ?? today;
   return (
     <Screen inTabs>
       <CardList
@@ -64,7 +62,7 @@ export function CalendarScreen(): ReactNode {
         header={
           <>
             <Title title={t.tabs.calendar} />
-            <MonthCard selected={selected} onSelect={choose} />
+            <MonthCard chosen={listDay} onChoose={choose} />
           </>
         }
       />

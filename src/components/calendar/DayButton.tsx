@@ -15,6 +15,9 @@ import { calendarMessages } from './messages';
 export const addReminderOn = (day: Day): void =>
   router.push({ pathname: '/reminders/edit', params: { day } });
 
+/** Just under a seventh, so that rounding cannot wrap a week's last day. */
+export const DAY_WIDTH_PERCENT = 14.28;
+
 interface Props {
   day: Day;
   isToday: boolean;
@@ -61,7 +64,13 @@ const DISC = 36;
 const DOT = 5;
 
 const useStyles = themedStyles(({ colors }) => ({
-  cell: { flex: 1, height: space.xxl, alignItems: 'center', justifyContent: 'flex-start' },
+  cell: {
+    width: `${DAY_WIDTH_PERCENT}%`,
+    minWidth: 0,
+    height: space.xxl,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+  },
   disc: {
     width: DISC,
     height: DISC,

@@ -1,30 +1,27 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { usePlans } from '@/components/hooks/usePlans';
 import { AppText } from '@/components/ui/AppText';
-import { Button, IconButton } from '@/components/ui/Button';
 import { Slab } from '@/components/ui/Card';
+import { MonthHeading } from '@/components/ui/MonthHeading';
 import { busyDays } from '@/data/agenda/calendar';
-import { addMonths, type Day, firstDayOf, monthOf, weekFrom } from '@/lib/dates/days';
+import { addMonths, dateOf, type Day, firstDayOf, monthOf, weekFrom } from '@/lib/dates/days';
 import { formatDay, formatWeekday } from '@/lib/dates/format';
 import { monthGrid } from '@/lib/dates/monthGrid';
 import { commonMessages } from '@/lib/i18n/common';
 import { themedStyles } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 
-import { DayButton } from './DayButton';
-import { calendarMessages } from './messages';
+import { DAY_WIDTH_PERCENT, DayButton } from './DayButton';
 import { SwipeArea } from './SwipeArea';
 
 function WeekdayNames(): ReactNode {
   const styles = useStyles();
   const { locale } = useModuleContext();
   return (
-    <View aria-hidden style={[styles.week, styles.names]} testID="calendar-weekdays">
+    <View aria-hidden style={styles.names} testID="calendar-weekdays">
       {weekFrom(locale.firstWeekday).map((weekday) => (
         <AppText
           key={weekday}
@@ -41,68 +38,49 @@ function WeekdayNames(): ReactNode {
   );
 }
 
-export function MonthCard({ selected, onSelect }: { selected: Day; onSelect(day: Day): void }): ReactNode {
+export function MonthCard({ chosen, onChoose }: { chosen: Day; onChoose(day: Day): void }): ReactNode {
   const styles = useStyles();
-  const t = useTexts(calendarMessages);
   const common = useTexts(commonMessages);
   const { today, locale } = useModuleContext();
+  // The grid answers a tap first; the day's rows follow.
+  const [selected, showSelected] = useOptimistic(chosen);
+  const select = (day: Day): void =>
+    startTransition(() => {
+      showSelected(day);
+      onChoose(day);
+    });
   const month = monthOf(selected);
   const name = formatDay(firstDayOf(month), 'month', locale);
   const busy = busyDays(usePlans(), month);
+  const { lead, days } = monthGrid(month, locale.firstWeekday);
   const turn = (months: number): void => {
     const next = addMonths(month, months);
-    onSelect(next === monthOf(today) ? today : firstDayOf(next));
+    select(next === monthOf(today) ? today : firstDayOf(next));
   };
   return (
     <Slab style={styles.card}>
-      <View style={styles.heading}>
-        <AppText
-          variant="heading"
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          style={styles.name}
-          testID="calendar-month"
-        >
-          {name}
-        </AppText>
-        <View style={styles.week}>
-          <Button kind="link" label={common.today} onPress={() => onSelect(today)} testID="calendar-today" />
-          <IconButton
-            icon={ChevronLeft}
-            label={t.previousMonth}
-            onPress={() => turn(-1)}
-            testID="calendar-previous"
-          />
-          <IconButton
-            icon={ChevronRight}
-            label={t.nextMonth}
-            onPress={() => turn(1)}
-            testID="calendar-next"
-          />
-        </View>
-      </View>
+      <MonthHeading
+        month={month}
+        onTurn={turn}
+        todayLabel={common.today}
+        onToday={() => select(today)}
+        style={styles.heading}
+        testID="calendar"
+      />
       <WeekdayNames />
       <SwipeArea onSwipe={turn}>
-        <View role="radiogroup" aria-label={name} collapsable={false}>
-          {/* Keyed by place, so that turning the month updates the cells and mounts none. */}
-          {monthGrid(month, locale.firstWeekday).map((week, row) => (
-            <View key={row} style={styles.week}>
-              {week.map((day, place) =>
-                day ? (
-                  <DayButton
-                    key={place}
-                    day={day}
-                    isToday={day === today}
-                    isSelected={day === selected}
-                    isBusy={busy.has(day)}
-                    onSelect={onSelect}
-                  />
-                ) : (
-                  <View key={place} style={styles.fill} />
-                ),
-              )}
-            </View>
+        <View role="radiogroup" aria-label={name} collapsable={false} style={styles.grid}>
+          <View style={{ width: `${lead * DAY_WIDTH_PERCENT}%` }} />
+          {/* Keyed by date, so that turning the month moves the cells and redraws few. */}
+          {days.map((day) => (
+            <DayButton
+              key={dateOf(day)}
+              day={day}
+              isToday={day === today}
+              isSelected={day === selected}
+              isBusy={busy.has(day)}
+              onSelect={select}
+            />
           ))}
         </View>
       </SwipeArea>
@@ -116,9 +94,8 @@ const useStyles = themedStyles(({ gutter }) => ({
     gutter < space.lg
       ? { marginHorizontal: space.xs - gutter, paddingVertical: space.sm }
       : { padding: space.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: space.md },
-  name: { flexGrow: 1 },
-  names: { paddingVertical: space.sm },
-  week: { flexDirection: 'row' },
+  heading: { paddingLeft: space.md },
+  names: { flexDirection: 'row', paddingVertical: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   fill: { flex: 1 },
 }));

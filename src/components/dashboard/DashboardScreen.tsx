@@ -34,6 +34,7 @@ function DayList(): ReactNode {
       renderRow={(item) => (
         <AgendaRow item={item} listDay={today} isLate={isLate(item, today, now)} name="agenda" />
       )}
+      firstRows={9}
       header={
         <>
           <Greeting />

@@ -7,23 +7,20 @@ import type { Occurrence, Outcome, Outcomes } from './plan';
 export const NO_OUTCOMES: Outcomes = new Map();
 
 let indexed: readonly Completion[] = [];
-const index = new Map<string, Outcomes>();
+const index = new Map<string, Map<Day, Outcome>>();
 
 function reindex(completions: readonly Completion[]): void {
   const { removed, added } = changedStretch(indexed, completions);
-  const edited = new Map<string, Map<Day, Outcome>>();
-  const editable = (planId: string): Map<Day, Outcome> => {
-    let outcomes = edited.get(planId);
-    if (!outcomes) {
-      outcomes = new Map(index.get(planId));
-      edited.set(planId, outcomes);
-      index.set(planId, outcomes);
-    }
-    return outcomes;
-  };
-  for (const { reminderId, occurrenceDate } of removed) editable(reminderId).delete(occurrenceDate);
-  for (const completion of added) editable(completion.reminderId).set(completion.occurrenceDate, completion);
-  for (const [planId, outcomes] of edited) if (outcomes.size === 0) index.delete(planId);
+  // Plans still hold the old maps, so each one that changes is copied first.
+  const changedIds = index.size > 0 ? new Set(removed.concat(added).map(({ reminderId }) => reminderId)) : [];
+  for (const planId of changedIds) index.set(planId, new Map(index.get(planId)));
+  for (const { reminderId, occurrenceDate } of removed) index.get(reminderId)?.delete(occurrenceDate);
+  for (const completion of added) {
+    let outcomes = index.get(completion.reminderId);
+    if (!outcomes) index.set(completion.reminderId, (outcomes = new Map()));
+    outcomes.set(completion.occurrenceDate, completion);
+  }
+  for (const planId of changedIds) if (index.get(planId)?.size === 0) index.delete(planId);
   indexed = completions;
 }
 

@@ -12,6 +12,8 @@ export interface Outcome {
   skipped?: boolean;
   /** Earlier missed occurrences stay missed in the history, but are no longer overdue. */
   clearsEarlier?: boolean;
+  /** Replaces the plan's detail for this occurrence, such as the amount that was paid. Never stored. */
+  detail?: string;
 }
 
 /** By the occurrence's day in its series. */

@@ -46,11 +46,11 @@ const shareOf = memoEach((plan: Plan, span: DaySpan) => ({
   settled: settledOn(plan, span),
 }));
 
-/** Most plans are single dates that are long done or far ahead. This spares them the cache. */
-function isOutOfSight({ repeat, start, outcomes, type }: Plan, { day, begins }: DaySpan): boolean {
-  if (repeat || start === day) return false;
-  const outcome = outcomes.get(start);
-  return outcome ? outcome.doneAt < begins : start > day && !type.preview;
+/** Most plans are far ahead, or single dates that are long done. This spares them the cache. */
+function isOutOfSight({ repeat, start, outcomes, moves, type }: Plan, { day, begins }: DaySpan): boolean {
+  if (outcomes.size === 0) return start > day && !moves && !type.preview;
+  const doneAt = repeat || start === day ? undefined : outcomes.get(start)?.doneAt;
+  return doneAt !== undefined && doneAt < begins;
 }
 
 export function todayAgenda(plans: readonly Plan[], today: Day): TodayAgenda {

@@ -1,3 +1,5 @@
+import { KnownError } from '@/lib/errors';
+
 import type { Work } from './slices';
 
 /** In characters. Small enough that a tick writes little, large enough that launch reads few. */
@@ -28,7 +30,8 @@ function* pack(items: readonly object[], add: AddChunk): Work<Chunk[]> {
   };
   for (let index = 0; index < items.length; index++) {
     const text = JSON.stringify(items[index]);
-    if (text.length > RECORD_LENGTH_LIMIT) throw new Error('A record is too large to store.');
+    if (text.length > RECORD_LENGTH_LIMIT)
+      throw new KnownError('tooLarge', 'A record is too large to store.');
     if (length > 0 && length + text.length > CHUNK_LENGTH) {
       close(index);
       yield;

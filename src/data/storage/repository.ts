@@ -1,4 +1,5 @@
 import { collectionNames } from '@/data/registry';
+import { KnownError } from '@/lib/errors';
 import type { Entry, KeyValueStore } from '@/lib/platform/keyValueTypes';
 
 import { type Chunk, rechunk } from './chunks';
@@ -67,7 +68,8 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
     const [keys, [text]] = await Promise.all([store.keys(), store.read([ROOT_KEY])]);
     takeStock(keys);
     if (text === undefined) {
-      if (unused.size > 0 || keys.includes(ROOT_KEY)) throw new Error('The index is missing.');
+      if (unused.size > 0 || keys.includes(ROOT_KEY))
+        throw new KnownError('damaged', 'The index is missing.');
       isFresh = true;
       return undefined;
     }
@@ -112,7 +114,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
   async function readBack(entries: Entry[]): Promise<void> {
     const texts = await store.read(entries.map(([key]) => key));
     if (entries.some(([, text], index) => text !== texts[index]))
-      throw new Error('The data was not stored in full.');
+      throw new KnownError('incomplete', 'The data was not stored in full.');
   }
 
   /** Gives back the room that a failed save took, unless its root was stored after all. */

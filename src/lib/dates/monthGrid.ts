@@ -9,15 +9,16 @@ import {
   weekdayOf,
 } from './days';
 
-/** The month as rows of seven. Places before its first day and after its last are empty. */
-export function monthGrid(month: Month, firstWeekday: Weekday): (Day | undefined)[][] {
+export interface MonthGrid {
+  /** The empty places in the first week. */
+  lead: number;
+  days: Day[];
+}
+
+export function monthGrid(month: Month, firstWeekday: Weekday): MonthGrid {
   const first = firstDayOf(month);
-  const length = dateOf(lastDayOf(month));
-  const lead = (weekdayOf(first) - firstWeekday + 7) % 7;
-  return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, week) =>
-    Array.from({ length: 7 }, (__, place) => {
-      const offset = week * 7 + place - lead;
-      return offset >= 0 && offset < length ? addDays(first, offset) : undefined;
-    }),
-  );
+  return {
+    lead: (weekdayOf(first) - firstWeekday + 7) % 7,
+    days: Array.from({ length: dateOf(lastDayOf(month)) }, (_, offset) => addDays(first, offset)),
+  };
 }
