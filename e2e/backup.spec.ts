@@ -28,8 +28,9 @@ test('acceptance check 8: a deleted note returns, as the preview says', async ({
 
   await chooseBackup(page, backup);
   await expect(page.getByTestId('restore-count-notes')).toHaveAccessibleName(
-    new RegExp(`: ${NOTES} in the backup`),
+    `Notes: ${NOTES} in the backup, ${NOTES - 1} now`,
   );
+  await expect(page.getByTestId('restore-count-trash')).toHaveAccessibleName(/: 0 in the backup, 1 now/);
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
   await page.getByTestId('restore-confirm').click();

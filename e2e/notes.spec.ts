@@ -246,6 +246,13 @@ test('a link to a deleted note says so', async ({ page }) => {
   await expect(page.getByText('This item no longer exists')).toBeVisible();
 });
 
+test('a link to a note in the trash offers to restore it', async ({ page }) => {
+  await restore(page, backupOf({ notes: [note('Lease', { trashedAt: '2027-01-05T08:00:00.000Z' })] }));
+  await page.goto('/notes/note?id=Lease');
+  await page.getByTestId('note-restore').click();
+  await expect(page.getByTestId('note-title')).toHaveValue('Lease');
+});
+
 test('the list and the editor have no serious accessibility faults', async ({ page }) => {
   const faults = async () =>
     (await new AxeBuilder({ page }).analyze()).violations.filter(

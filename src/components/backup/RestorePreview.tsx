@@ -6,7 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Hairline } from '@/components/ui/Card';
 import { SettingsCard } from '@/components/ui/SettingsCard';
-import { collectionNames, collections } from '@/data/registry';
+import { notesInTrash } from '@/data/modules/notes/list';
+import { collectionNames, collections, type Records } from '@/data/registry';
 import { backups } from '@/data/services/backups';
 import { countRecords } from '@/data/services/backups/rules';
 import type { Backup } from '@/data/storage/backup/format';
@@ -14,9 +15,30 @@ import { type State, useStore } from '@/data/storage/store';
 import { formatDay, formatTime } from '@/lib/dates/format';
 import { localDay, localTime } from '@/lib/dates/wallClock';
 import { commonMessages } from '@/lib/i18n/common';
+import type { Language } from '@/lib/i18n/messages';
 import { space } from '@/theme/tokens';
 
 import { backupMessages } from './messages';
+
+interface Row {
+  name: string;
+  label: string;
+  count(records: Records): number;
+}
+
+const countTrash = ({ notes }: Records): number => notesInTrash(notes).length;
+
+/** The trash has a row of its own, so that the notes are counted as their list counts them. */
+function rowsIn(language: Language): Row[] {
+  return collectionNames.flatMap((name): Row[] => {
+    const label = collections[name].label[language];
+    if (name !== 'notes') return [{ name, label, count: (records) => records[name].length }];
+    return [
+      { name, label, count: (records) => records.notes.length - countTrash(records) },
+      { name: 'trash', label: backupMessages[language].trash, count: countTrash },
+    ];
+  });
+}
 
 interface CountsProps {
   label: string;
@@ -56,6 +78,7 @@ export function RestorePreview({ backup, salvaged }: { backup: Backup; salvaged?
   const locale = useLocale();
   const present = useStore((state) => salvaged ?? state);
   const { records } = backup;
+  const rows = rowsIn(locale.language);
   const madeAt = new Date(backup.createdAt);
   const when = `${formatDay(localDay(madeAt), 'date', locale)}, ${formatTime(localTime(madeAt), locale)}`;
   return (
@@ -68,14 +91,14 @@ export function RestorePreview({ backup, salvaged }: { backup: Backup; salvaged?
             </AppText>
           ))}
         </View>
-        {collectionNames
-          .filter((name) => records[name].length + present[name].length > 0)
-          .map((name) => (
+        {rows
+          .filter(({ count }) => count(records) + count(present) > 0)
+          .map(({ name, label, count }) => (
             <Counts
               key={name}
-              label={collections[name].label[locale.language]}
-              inBackup={records[name].length}
-              present={present[name].length}
+              label={label}
+              inBackup={count(records)}
+              present={count(present)}
               testID={`restore-count-${name}`}
             />
           ))}

@@ -45,6 +45,7 @@ export const backupMessages = defineMessages({
     madeAt: (when: string) => `Made: ${when}`,
     inBackup: 'Backup',
     present: 'Now',
+    trash: 'Notes in the trash',
     total: 'Total',
     counts: (label: string, inBackup: number, present: number) =>
       `${label}: ${inBackup} in the backup, ${present} now`,
@@ -58,10 +59,10 @@ export const backupMessages = defineMessages({
   },
   tr: {
     title: 'Yedekleme ve geri yükleme',
-    subtitle: 'Verileriniz yalnızca bu cihazda durur.',
+    subtitle: 'Verileriniz yalnızca bu cihazda saklanır.',
     backup: 'Yedekleme',
     backupHint:
-      'Yeni bir telefona yedek dosyasıyla geçersiniz; bu telefon kaybolursa tek kopyanız da odur. Dosya şifreli değildir, güvenli bir yerde saklayın.',
+      'Telefonunuz değişir ya da kaybolursa verilerinize yalnızca yedek dosyasıyla ulaşabilirsiniz. Dosya şifreli değildir; güvenli bir yerde saklayın.',
     lastBackup: (when) => `Son yedek: ${when}`,
     noBackup: 'Henüz yedek alınmadı.',
     suggestion: 'En az bir aydır yedek alınmadı. Yeni bir yedek almanız iyi olur.',
@@ -70,7 +71,8 @@ export const backupMessages = defineMessages({
     restoreHint: 'Geri yüklemeden önce dosyanın içeriğini görürsünüz.',
     chooseFile: 'Dosyadan geri yükle',
     copies: 'Otomatik yedekler',
-    copiesHint: 'Son dört haftanın yedekleri ve geri yüklemeden önce alınan kopyalar. Bu cihazda kalırlar.',
+    copiesHint:
+      'Son dört haftanın yedekleri ve geri yüklemeden önce alınan kopyalar. Yalnızca bu cihazda saklanır.',
     noCopies: 'Henüz yok. İlk yedek, ilk kaydınızdan sonra bir gün içinde alınır.',
     shareCopy: (name) => `Dosya olarak kaydet: ${name}`,
     copyKinds: { weekly: 'Haftalık yedek', safety: 'Geri yüklemeden önce' },
@@ -99,6 +101,7 @@ export const backupMessages = defineMessages({
     madeAt: (when) => `Yedeğin tarihi: ${when}`,
     inBackup: 'Yedekte',
     present: 'Şu an',
+    trash: 'Çöp kutusundaki notlar',
     total: 'Toplam',
     counts: (label, inBackup, present) => `${label}: yedekte ${inBackup}, şu an ${present}`,
     previewHint:
@@ -118,7 +121,8 @@ export const faultMessages = defineMessages({
     file: {
       tooLarge: `The file is larger than ${SIZE_LIMIT_MB} MB.`,
       empty: 'The file is empty.',
-      encoding: 'The file is not UTF-8 text. If you edited it, save it again as UTF-8.',
+      encoding:
+        'The file is not UTF-8 text, or has an unreadable character. If you edited it, save it again as UTF-8.',
       cutOff: 'The file is cut off or damaged: it is not complete, valid JSON.',
       notJson: 'The file is not a JSON file.',
       otherFormat: 'The file was not made by this app.',
@@ -138,7 +142,8 @@ export const faultMessages = defineMessages({
     file: {
       tooLarge: `Dosya ${SIZE_LIMIT_MB} MB’tan büyük.`,
       empty: 'Dosya boş.',
-      encoding: 'Dosya UTF-8 metni değil. Düzenlediyseniz UTF-8 olarak yeniden kaydedin.',
+      encoding:
+        'Dosya UTF-8 biçiminde değil ya da okunamayan bir karakter içeriyor. Düzenlediyseniz UTF-8 olarak yeniden kaydedin.',
       cutOff: 'Dosya yarım kalmış ya da bozulmuş; eksiksiz ve geçerli bir JSON değil.',
       notJson: 'Bu bir JSON dosyası değil.',
       otherFormat: 'Dosya bu uygulamayla oluşturulmamış.',
@@ -180,10 +185,10 @@ export const storageMessages = defineMessages({
     unsaved: 'Son değişiklikleriniz henüz kaydedilemedi. Uygulamayı açık tutun; cihaz doluysa yer açın.',
     otherTab: 'Başka bir sekmede açık',
     otherTabHint:
-      'Verilerinizi korumak için uygulama aynı anda tek sekmede çalışır. Diğerini kapattığınızda burada açılır.',
+      'Verilerinizi korumak için uygulama aynı anda yalnızca bir sekmede çalışır. Diğerini kapattığınızda burada açılır.',
     newer: 'Uygulamayı güncelleyin',
     newerHint:
-      'Verileriniz uygulamanın daha yeni bir sürümüyle kaydedilmiş. Hiçbirine dokunulmadı; güncellediğinizde açılacak.',
+      'Kayıtlarınız uygulamanın daha yeni bir sürümüyle oluşturulmuş. Verilerinize dokunulmadı; uygulamayı güncellediğinizde açılacak.',
     unreadable: 'Verileriniz okunamadı',
     unreadableHint:
       'Hiçbir şey değiştirilmedi ya da silinmedi. Tekrar denemek veya cihazı yeniden başlatmak çoğu zaman işe yarar.',

@@ -38,14 +38,15 @@ export const lockMessages = defineMessages({
     },
     settings: {
       title: 'Uygulama kilidi',
-      caption: 'Açılışta ve bir dakika ara verdiğinizde yüzünüzü, parmak izinizi veya cihaz şifrenizi ister.',
+      caption:
+        'Açılışta ve uygulamadan bir dakika uzak kaldığınızda yüz, parmak izi veya cihaz şifresiyle doğrulama ister.',
       toggle: 'Uygulamayı kilitle',
       notEnrolled: 'Önce cihaz ayarlarından yüzünüzü veya parmak izinizi tanıtın.',
       unavailable: 'Bu cihazda uygulamanın kullanabileceği bir yüz veya parmak izi doğrulaması yok.',
       withoutBiometrics: 'Tanımlı yüz veya parmak izi yok. Kilit, varsa cihaz şifresini kullanır.',
       unchanged: 'Kilit ayarı değişmedi.',
       details: 'Bildirimlerde ayrıntıları göster',
-      detailsHint: 'Kapalıyken yalnızca “Hatırlatıcı” veya “İlaç saati” yazar.',
+      detailsHint: 'Kapalıyken bildirimlerde yalnızca “Hatırlatıcı” veya “İlaç saati” yazar.',
       lockNow: 'Şimdi kilitle',
     },
   },

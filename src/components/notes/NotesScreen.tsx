@@ -28,11 +28,16 @@ export function NotesScreen(): ReactNode {
   const today = useToday();
   const { notes } = useRecordsInView();
   const [query, setQuery] = useState('');
-  const [isSearching, setIsSearching] = useState(false);
-  useEffect(() => (isSearching ? warmIndex([() => noteEntries(notes)]) : undefined), [isSearching, notes]);
+  const [wasFocused, setWasFocused] = useState(false);
+  const isSearching = wasFocused || query !== '';
+  // Searching a cold index would hold up typing, so the first results wait for it.
+  const [isWarm, setIsWarm] = useState(false);
+  useEffect(() => {
+    if (isSearching) return warmIndex([() => noteEntries(notes)], () => setIsWarm(true));
+  }, [isSearching, notes]);
 
   const count = keptNotes(notes).length;
-  const words = wordsOf(query);
+  const words = wordsOf(isWarm ? query : '');
   const found = words.length > 0 ? findNotes(notes, words) : undefined;
   const rows = found
     ? section(t.found(found.length), inSlots('found', found), { key: 'found' })
@@ -65,7 +70,7 @@ export function NotesScreen(): ReactNode {
           label={t.search}
           value={query}
           onChangeText={setQuery}
-          onFocus={() => setIsSearching(true)}
+          onFocus={() => setWasFocused(true)}
           testID="notes-search"
         />
       )}

@@ -44,7 +44,7 @@ export const premiumMessages = defineMessages({
   tr: {
     title: 'Premium',
     caption: 'Bugün ekranındaki reklamı kaldırır. Diğer her şey ücretsizdir.',
-    banner: { label: 'Reklam', text: 'Premium ile reklamsız' },
+    banner: { label: 'Reklam', text: 'Premium ile reklamları kaldırın' },
     price: ({ price, period }) => `${price} / ${periodName(period, 'tr')}`,
     loadingPrice: 'Fiyat mağazadan alınıyor…',
     noPrice: 'Mağazaya ulaşıldığında fiyat burada görünecek.',
@@ -52,15 +52,15 @@ export const premiumMessages = defineMessages({
     unconfirmed: 'Mağazaya ulaşılamadı. Premium, son doğrulamadan sonra 7 gün daha etkin kalır.',
     pending: 'Satın alma işleminiz ödeme veya onay bekliyor. İşlem tamamlanınca Premium başlayacak.',
     subscribe: 'Abone ol',
-    restore: 'Satın alımları geri yükle',
+    restore: 'Satın alınanları geri yükle',
     manage: 'Aboneliği yönet',
     terms:
       'Ücret, onay verdiğinizde mağaza hesabınızdan alınır. Dönem bitiminden en az 24 saat önce iptal etmezseniz abonelik otomatik olarak yenilenir. “Aboneliği yönet” bölümünden dilediğiniz zaman iptal edebilir, ödediğiniz dönemin sonuna kadar Premium’u kullanabilirsiniz.',
     outcomes: {
       offline: 'Bağlantı yok',
       noStore:
-        'Burada Premium satan bir uygulama mağazası yok. App Store veya Google Play’den indirilen uygulamada satın alabilirsiniz.',
-      refused: 'Mağaza satın almayı kabul etmedi. Mağaza hesabınızdaki ödeme yöntemini kontrol edin.',
+        'Premium buradan satın alınamıyor. Abone olmak için uygulamayı App Store veya Google Play’den indirin.',
+      refused: 'Mağaza, satın alma işlemini onaylamadı. Mağaza hesabınızdaki ödeme yöntemini kontrol edin.',
       failed: 'Mağaza yanıt vermedi. Daha sonra tekrar deneyin.',
       nothingFound: 'Bu mağaza hesabında Premium aboneliği yok.',
     },

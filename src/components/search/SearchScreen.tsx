@@ -17,7 +17,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { SearchEntry } from '@/data/module';
 import { searchEverything, warmEverything } from '@/data/search/everything';
 import { snippetOf } from '@/data/search/find';
-import { commonMessages } from '@/lib/i18n/common';
 import { caption } from '@/lib/i18n/messages';
 import { type Words, wordsOf } from '@/lib/text/match';
 import { space } from '@/theme/tokens';
@@ -55,18 +54,19 @@ function Result({ entry, words }: { entry: SearchEntry; words: Words }): ReactNo
 
 export function SearchScreen(): ReactNode {
   const t = useTexts(searchMessages);
-  const common = useTexts(commonMessages);
   const context = useModuleContext();
   const records = useRecordsInView();
   const [query, setQuery] = useState('');
   const [expanded, setExpanded] = useState<string[]>([]);
-  useEffect(() => warmEverything(records, context), [records, context]);
+  // Searching a cold index would hold up typing, so the first results wait for it.
+  const [isWarm, setIsWarm] = useState(false);
+  useEffect(() => warmEverything(records, context, () => setIsWarm(true)), [records, context]);
 
   const search = (text: string): void => {
     setQuery(text);
     setExpanded([]);
   };
-  const words = wordsOf(query);
+  const words = wordsOf(isWarm ? query : '');
   const rows = searchEverything(records, context, words, expanded).flatMap(({ module, entries, hasMore }) => {
     const title = module.title[context.locale.language];
     const action = hasMore && (
@@ -88,7 +88,7 @@ export function SearchScreen(): ReactNode {
         rows={shown}
         header={
           <>
-            <Header title={common.search} />
+            <Header title={t.title} />
             <SearchField
               label={t.placeholder}
               value={query}

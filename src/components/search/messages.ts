@@ -2,6 +2,7 @@ import { defineMessages } from '@/lib/i18n/messages';
 
 export const searchMessages = defineMessages({
   en: {
+    title: 'Search',
     placeholder: 'Search everything',
     startTitle: 'Find anything',
     startHint: 'Type a word from a note, a reminder or anything else you keep here.',
@@ -10,6 +11,7 @@ export const searchMessages = defineMessages({
     showAll: 'Show all',
   },
   tr: {
+    title: 'Arama',
     placeholder: 'Her yerde ara',
     startTitle: 'Aradığınızı bulun',
     startHint: 'Bir notta, hatırlatıcıda ya da başka bir kayıtta geçen bir kelime yazın.',

@@ -7,7 +7,7 @@ import { findEntries, warmIndex } from './find';
 
 const HITS_PER_GROUP = 5;
 
-export interface ResultGroup {
+interface ResultGroup {
   module: RegisteredModule;
   entries: SearchEntry[];
   hasMore: boolean;
@@ -28,6 +28,9 @@ export function searchEverything(
   });
 }
 
-export function warmEverything(records: Records, context: ModuleContext): () => void {
-  return warmIndex(modules.map((module) => () => moduleSearchEntries(module, records, context)));
+export function warmEverything(records: Records, context: ModuleContext, onWarm: () => void): () => void {
+  return warmIndex(
+    modules.map((module) => () => moduleSearchEntries(module, records, context)),
+    onWarm,
+  );
 }

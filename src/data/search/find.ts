@@ -8,7 +8,8 @@ interface Folded {
   whole: string;
 }
 
-const WARMING_SLICE_MS = 6;
+const WARMING_SLICE_MS = 10;
+const ENTRIES_PER_STEP = 8;
 
 const foldedEntry = memoEach(({ title, text }: SearchEntry): Folded => {
   const foldedTitle = fold(title);
@@ -39,20 +40,27 @@ export function snippetOf(entry: SearchEntry, words: Words): string {
   return snippet(entry.text ?? '', unseen.length > 0 ? unseen : words);
 }
 
+type Source = () => readonly SearchEntry[];
+
 /** Folds entries in slices between frames, so that no keystroke has to. Returns the function that stops. */
-export function warmIndex(sources: readonly (() => readonly SearchEntry[])[]): () => void {
+export function warmIndex(sources: readonly Source[], onWarm: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
-  const work = (source: number, from: number): void => {
-    const entries = sources[source]?.();
-    if (!entries) return;
-    const index = indexOf(entries);
-    const deadline = Date.now() + WARMING_SLICE_MS;
-    let next = from;
-    for (; next < entries.length && Date.now() < deadline; next++) {
-      index[next] ??= foldedEntry(entries[next] as SearchEntry);
+  let [source, next] = [0, 0];
+  const work = (): void => {
+    const deadline = performance.now() + WARMING_SLICE_MS;
+    for (; source < sources.length; [source, next] = [source + 1, 0]) {
+      const entries = (sources[source] as Source)();
+      const index = indexOf(entries);
+      while (next < entries.length) {
+        index[next] ??= foldedEntry(entries[next] as SearchEntry);
+        if (++next % ENTRIES_PER_STEP === 0 && performance.now() >= deadline) {
+          timer = setTimeout(work);
+          return;
+        }
+      }
     }
-    timer = setTimeout(() => (next < entries.length ? work(source, next) : work(source + 1, 0)));
+    onWarm();
   };
-  timer = setTimeout(() => work(0, 0));
+  timer = setTimeout(work);
   return () => clearTimeout(timer);
 }

@@ -49,15 +49,40 @@ test('the snippet shows the word that the title lacks', () => {
   expect(snippetOf(entry('Trip', text), ['trip', 'passport'])).toMatch(/^….*passport$/);
 });
 
-test('warming reads every source, and stops when asked', () => {
-  jest.useFakeTimers();
-  const entries = [entry('İzmir')];
-  const [warmed, stopped] = [jest.fn(() => entries), jest.fn(() => entries)];
-  warmIndex([() => [], warmed]);
-  warmIndex([stopped])();
-  jest.runAllTimers();
-  jest.useRealTimers();
-  expect(warmed).toHaveBeenCalledTimes(1);
-  expect(stopped).not.toHaveBeenCalled();
-  expect(findEntries(entries, ['izmir'])).toEqual(entries);
+describe('warming', () => {
+  const entries = () => Array.from({ length: 100 }, (_, i) => entry(`İzmir ${i}`));
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['performance'] });
+    let now = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (now += 5));
+  });
+  afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+  });
+
+  test('goes in slices, and leaves a search nothing to fold', () => {
+    const [lists, onWarm] = [[entries(), [], entries()], jest.fn()];
+    warmIndex(
+      lists.map((list) => () => list),
+      onWarm,
+    );
+    jest.runOnlyPendingTimers();
+    expect(onWarm).not.toHaveBeenCalled();
+    jest.runAllTimers();
+    expect(onWarm).toHaveBeenCalledTimes(1);
+
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+    expect(lists.map((list) => findEntries(list, ['izmir']).length)).toEqual([100, 0, 100]);
+    expect(normalize).not.toHaveBeenCalled();
+  });
+
+  test('stops when asked', () => {
+    const [list, onWarm] = [entries(), jest.fn()];
+    const stop = warmIndex([() => list], onWarm);
+    jest.runOnlyPendingTimers();
+    stop();
+    jest.runAllTimers();
+    expect(onWarm).not.toHaveBeenCalled();
+  });
 });

@@ -68,11 +68,11 @@ export function highlight(text: string, words: Words): Segment[] {
   return segments;
 }
 
-/** One short line of the text, beginning just before the first of the words that it holds. */
+/** One short line of the text, beginning just before the earliest of the words. */
 export function snippet(text: string, words: Words = []): string {
   const folded = words.length > 0 ? fold(text) : '';
-  const found = words.map((word) => folded.indexOf(word)).find((at) => at >= 0);
-  const match = found === undefined ? 0 : unfoldedIndex(text, found);
+  const found = words.map((word) => folded.indexOf(word)).filter((at) => at >= 0);
+  const match = found.length > 0 ? unfoldedIndex(text, Math.min(...found)) : 0;
 
   let start = 0;
   if (match > SNIPPET_LEAD) {

@@ -70,6 +70,11 @@ describe('snippet', () => {
     expect(snippet(text, ['pasaport']).normalize()).toMatch(/^…(Şişli )?çarşısı pasaport sonra .*…$/);
   });
 
+  test('shows both words, whichever was typed first', () => {
+    const text = 'Is the light bill included? The depot in İzmir.';
+    expect(snippet(text, ['izmir', 'light'])).toBe(text);
+  });
+
   test('is the beginning, on one line, when nothing matches', () => {
     expect(snippet('\nmilk\n\n  eggs \n', ['bread'])).toBe('milk · eggs');
   });

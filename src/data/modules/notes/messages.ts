@@ -15,7 +15,7 @@ export const noteMessages = defineMessages({
     tileCaption: () => 'kayıtlı not',
     trashed: (title) => `Çöp kutusuna taşındı: ${title}`,
     restored: (title) => `Geri yüklendi: ${title}`,
-    reverted: 'Not, açıldığı hâline döndürüldü.',
+    reverted: 'Not, açtığınız andaki hâline döndürüldü.',
     refused: (limit) =>
       `Metin ${limit.toLocaleString('tr')} karakteri aşacağı için eklenmedi. Parçalara bölüp ayrı notlara yapıştırın.`,
   },
