@@ -39,15 +39,19 @@ function createChannel(alert: Alert): Promise<unknown> {
   });
 }
 
-/** One category for each set of labels. Its id must hold neither ":" nor "-". */
-const categoryOf = ({ actions }: Alert): string =>
-  encodeURIComponent(`${actions.done ?? ''} ${actions.snooze}`).replace(/\W/g, '_');
+/** One category for each set of buttons. Its id must hold neither ":" nor "-". */
+const categoryOf = ({ actions, doneOpensApp }: Alert): string =>
+  encodeURIComponent(`${actions.done ?? ''} ${actions.snooze}${doneOpensApp ? ' opens' : ''}`).replace(
+    /\W/g,
+    '_',
+  );
 
 function createCategory(alert: Alert): Promise<unknown> {
   // Only Android runs a task for a button. On iOS a closed app learns of it by being opened.
-  const options = { opensAppToForeground: !isAndroid };
+  const opensApp = (button: string): boolean =>
+    !isAndroid || (button === 'done' && alert.doneOpensApp === true);
   const buttons = Object.entries(alert.actions).flatMap(([identifier, buttonTitle]) =>
-    buttonTitle ? [{ identifier, buttonTitle, options }] : [],
+    buttonTitle ? [{ identifier, buttonTitle, options: { opensAppToForeground: opensApp(identifier) } }] : [],
   );
   return Notifications.setNotificationCategoryAsync(categoryOf(alert), buttons);
 }

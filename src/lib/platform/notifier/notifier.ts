@@ -13,6 +13,8 @@ export interface Alert {
   channelName: string;
   /** The buttons' labels. */
   actions: { done?: string; snooze: string };
+  /** Done needs the app to be unlocked, so it opens it on every platform. */
+  doneOpensApp?: boolean;
   /** Keeps its local time in another zone, on a system that can do so by itself. */
   isOnWallClock: boolean;
 }
