@@ -6,6 +6,7 @@ const APP_ID = process.env.APP_ID || 'app.dailylifeorganizer';
 const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const PREMIUM_PRODUCT_ID = process.env.PREMIUM_PRODUCT_ID || 'premium_monthly';
 const PLAY_LICENSE_KEY = process.env.PLAY_LICENSE_KEY ?? '';
+const FREE_APPLE_ID = process.env.FREE_APPLE_ID === '1';
 
 // This file cannot import the app's tokens and messages. plugins/prebuild.test.ts holds them equal.
 const STONE = '#F4F1E8';
@@ -39,7 +40,8 @@ const config: ExpoConfig = {
     buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // Xcode refuses to sign this entitlement for a free Apple ID.
+    entitlements: FREE_APPLE_ID ? {} : { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       ...en,
       CFBundleAllowMixedLocalizations: true,
@@ -74,6 +76,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
+    './plugins/withBackgroundTask',
     './plugins/withLocalOnlyData',
     './plugins/withSceneLifeCycle',
     './plugins/withSystemAlarms',

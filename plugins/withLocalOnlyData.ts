@@ -1,5 +1,6 @@
 import {
   AndroidConfig,
+  CodeGenerator,
   type ConfigPlugin,
   withAndroidManifest,
   withAppDelegate,
@@ -14,7 +15,6 @@ const FOLDERS = ['root', 'file', 'database', 'sharedpref'];
 const DOMAINS = [...FOLDERS, ...FOLDERS.map((folder) => `device_${folder}`), 'external'];
 const EXCLUDE_ALL = { exclude: DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
 
-const LAUNCH_END = '    return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
 const EXCLUDE_FOLDERS = `    for folder in [URL.documentsDirectory, URL.applicationSupportDirectory] {
       do {
         try FileManager.default.createDirectory(at: folder, withIntermediateDirectories: true)
@@ -22,9 +22,7 @@ const EXCLUDE_FOLDERS = `    for folder in [URL.documentsDirectory, URL.applicat
       } catch {
         NSLog("Could not exclude a folder from backups: %@", error.localizedDescription)
       }
-    }
-
-`;
+    }`;
 
 /** From Android 12, `allowBackup: false` stops the cloud backup but not a transfer to another phone. */
 const withoutDeviceTransfer: ConfigPlugin = (config) => {
@@ -48,10 +46,14 @@ const withoutDeviceTransfer: ConfigPlugin = (config) => {
 /** Marks the two folders that iOS backs up, and so everything inside them, at each launch. */
 const withoutICloudBackup: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
-    const { contents } = mod.modResults;
-    if (contents.includes(EXCLUDE_FOLDERS)) return mod;
-    if (!contents.includes(LAUNCH_END)) throw new Error('AppDelegate has changed. Update this plugin.');
-    mod.modResults.contents = contents.replace(LAUNCH_END, EXCLUDE_FOLDERS + LAUNCH_END);
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: EXCLUDE_FOLDERS,
+      tag: 'exclude-from-backups',
+      anchor: /return super\.application\(application, didFinishLaunchingWithOptions/,
+      offset: 0,
+      comment: '    //',
+    }).contents;
     return mod;
   });
 
