@@ -29,6 +29,8 @@ jobs:
         with:
           distribution: temurin
           java-version: 17
+      # The NDK, Gradle's caches and the C++ builds can fill a standard runner's disk.
+      - run: sudo rm -rf /usr/share/dotnet /usr/share/swift /usr/local/.ghcup
       - run: npm ci
       - run: npx expo prebuild --platform android --no-install
       - name: Build for Arm phones

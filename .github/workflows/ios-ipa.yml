@@ -11,7 +11,7 @@ defaults:
 
 jobs:
   ipa:
-    # AlarmKit needs Xcode 26 or later.
+    # Expo SDK 57 needs Xcode 26.4 or later, and its archives can fail under Xcode 27.
     runs-on: macos-26
     timeout-minutes: 90
     env:
@@ -30,9 +30,15 @@ jobs:
         working-directory: ios
       - name: Build without signing
         run: >
-          xcodebuild archive -quiet -workspace ios/DailyLifeOrganizer.xcworkspace -scheme DailyLifeOrganizer
+          xcodebuild archive -workspace ios/DailyLifeOrganizer.xcworkspace -scheme DailyLifeOrganizer
           -configuration Release -destination generic/platform=iOS -archivePath ios/build/App.xcarchive
-          CODE_SIGNING_ALLOWED=NO
+          CODE_SIGNING_ALLOWED=NO 2>&1 | tee xcodebuild.log | grep -E 'error:|\*\* ARCHIVE'
+      - if: failure()
+        uses: actions/upload-artifact@v6
+        with:
+          name: xcodebuild-log
+          path: xcodebuild.log
+          if-no-files-found: ignore
       - name: Pack the app
         run: |
           mv ios/build/App.xcarchive/Products/Applications Payload
