@@ -3,6 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { KnownError } from '@/lib/errors';
+
 import type { Files, IncomingFile } from './fileTypes';
 
 const kept = (): Directory => new Directory(Paths.document, 'backups');
@@ -20,7 +22,7 @@ async function writeChecked(directory: Directory, name: string, text: string): P
   const file = new File(directory, name);
   try {
     await file.write(text);
-    if ((await file.text()) !== text) throw new Error('The file was not written in full.');
+    if ((await file.text()) !== text) throw new KnownError('incomplete', 'The file was not written in full.');
     return file;
   } catch (error) {
     discard(file);

@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
+import { KnownError } from '@/lib/errors';
+
 import type { Files } from './fileTypes';
 
 /** Long enough for a browser to have started the download. */
@@ -29,7 +31,7 @@ export const files: Files = {
     list: () => keys<string>(database),
     async read(name) {
       const text = await get<string>(name, database);
-      if (text === undefined) throw new Error(`${name} is missing.`);
+      if (text === undefined) throw new KnownError('missing', `${name} is missing.`);
       return text;
     },
     write: (name, text) => set(name, text, database),

@@ -1,5 +1,7 @@
 import { createStore, delMany, getMany, keys, promisifyRequest } from 'idb-keyval';
 
+import { KnownError } from '@/lib/errors';
+
 import type { KeyValueStore } from './keyValueTypes';
 
 const NAME = 'daily-organizer';
@@ -22,7 +24,7 @@ function holdLock(options: LockOptions): Promise<boolean> {
 export const keyValueStore: KeyValueStore = {
   async claim(onWait) {
     if (isClaimed) return;
-    if (!isSecureContext) throw new Error('Open the app over https, or at localhost.');
+    if (!isSecureContext) throw new KnownError('insecure', 'Open the app over https, or at localhost.');
     const opened = database('readonly', () => undefined);
     const [isFree] = await Promise.all([holdLock({ ifAvailable: true }), opened]);
     if (!isFree) {
