@@ -38,6 +38,8 @@ export interface SearchEntry {
   glyph: Glyph;
   title: string;
   text?: string;
+  /** Tells hits of one name apart, such as by their date. It is shown, and not searched. */
+  detail?(context: ModuleContext): string;
   href: Href;
 }
 
