@@ -6,7 +6,7 @@ import type { KeyValueStore } from '@/lib/platform/keyValueTypes';
  */
 export const MISHAPS = ['kill', 'full', 'fail', 'lie'] as const;
 
-export type Mishap = (typeof MISHAPS)[number];
+type Mishap = (typeof MISHAPS)[number];
 
 /** A store with the weakest promise that a phone makes: each key is written or deleted on its own. */
 export function memoryStore(initial: Iterable<[string, string]> = []) {

@@ -7,7 +7,7 @@ import type {
   SystemAlarm,
 } from '@/lib/platform/notifier/systemAlarms';
 
-export interface SystemRing {
+interface SystemRing {
   alarmId: string;
   title: string;
   occurrence: string;

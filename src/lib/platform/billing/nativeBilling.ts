@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { isOffline } from '../connectivity';
 import { type Billing, BillingError, type BillingProblem, type Status } from './billing';
 
-export interface StoreListing {
+interface StoreListing {
   productId: string;
   androidPackage: string;
   playLicenseKey: string;

@@ -1,0 +1,32 @@
+import { phone } from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createDeviceNotifier } from './device';
+
+const alert = {
+  kind: 'reminder',
+  title: 'Reminder',
+  body: '09:00',
+  sound: 'bell',
+  channelName: 'Reminders',
+  actions: { done: 'Done', snooze: 'Snooze' },
+  isOnWallClock: true,
+};
+
+function buttonsThatOpen(id) {
+  const buttons = phone.categories.get(phone.requests.get(id).request.content.categoryIdentifier);
+  return buttons.filter(({ options }) => options.opensAppToForeground).map(({ identifier }) => identifier);
+}
+
+test('on Android only a Done that needs an unlock opens the app, and on iOS every button does', async () => {
+  phone.permission = 'granted';
+  const notifier = createDeviceNotifier(null);
+  const inAnHour = new Date(Date.now() + 3_600_000);
+  await notifier.schedule({ ...alert, id: 'plain' }, inAnHour);
+  await notifier.schedule({ ...alert, id: 'locked', doneOpensApp: true }, inAnHour);
+
+  const all = ['done', 'snooze'];
+  expect(['plain', 'locked'].map(buttonsThatOpen)).toEqual(
+    Platform.OS === 'ios' ? [all, all] : [[], ['done']],
+  );
+});
