@@ -1,5 +1,5 @@
 import { type ComponentPropsWithRef, type ReactNode, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Keyboard, TextInput, type TextStyle } from 'react-native';
 
 import { themedStyles, useTheme } from '@/theme/theme';
 import { radius, size, space, typography } from '@/theme/tokens';
@@ -8,6 +8,9 @@ import { Field } from './Field';
 import type { FieldProps } from './useForm';
 
 type InputProps = ComponentPropsWithRef<typeof TextInput>;
+
+// A browser needs telling to grow a text area. Phones do so unasked.
+const GROWS = { fieldSizing: 'content' } as TextStyle;
 
 /** A bare text input in the app's colours. */
 export function Input({ style, ...rest }: InputProps): ReactNode {
@@ -18,7 +21,7 @@ export function Input({ style, ...rest }: InputProps): ReactNode {
       cursorColor={colors.blue}
       keyboardAppearance={scheme}
       autoComplete="off"
-      style={[useStyles().input, style]}
+      style={[useStyles().input, rest.multiline && GROWS, style]}
       {...rest}
     />
   );
@@ -29,9 +32,18 @@ interface TextFieldProps extends Omit<InputProps, 'value' | 'onChange'> {
   value: string | undefined;
   onChange(value: string): void;
   error?: string;
+  /** It stands inside an `ExpandingRow`, whose ground is the field's usual colour. */
+  inWell?: boolean;
 }
 
-export function TextField({ label, value = '', onChange, error, ...rest }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  value = '',
+  onChange,
+  error,
+  inWell,
+  ...rest
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   return (
     <Field label={label} error={error}>
@@ -39,14 +51,14 @@ export function TextField({ label, value = '', onChange, error, ...rest }: TextF
         aria-label={label}
         value={value}
         onChangeText={onChange}
-        style={[styles.sunken, rest.multiline && styles.multiline]}
+        style={[styles.sunken, inWell && styles.raised, rest.multiline && styles.multiline]}
         {...rest}
       />
     </Field>
   );
 }
 
-/** The large first field of an editor. Its label is its placeholder. */
+/** The large first field of an editor. Its label is its placeholder. It wraps, but holds no line break. */
 export function TitleField({ label, value = '', onChange, error, ...rest }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -56,7 +68,13 @@ export function TitleField({ label, value = '', onChange, error, ...rest }: Text
         aria-label={label}
         placeholder={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
+        multiline
+        submitBehavior="blurAndSubmit"
+        // The browser build knows only this older name, and heeds it only beside a handler.
+        blurOnSubmit
+        onSubmitEditing={Keyboard.dismiss}
+        enterKeyHint="done"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.title, isFocused && styles.focusedTitle]}
@@ -74,7 +92,7 @@ function readWholeNumber(text: string): number | undefined {
 }
 
 export function NumberField<Value extends number | undefined>(
-  props: FieldProps<Value> & { label: string; placeholder?: string },
+  props: FieldProps<Value> & Pick<TextFieldProps, 'label' | 'placeholder' | 'inWell'>,
 ): ReactNode {
   const { value, onChange, ...rest } = props;
   const [typed, setTyped] = useState('');
@@ -101,6 +119,7 @@ const useStyles = themedStyles(({ colors }) => ({
     padding: 0,
   },
   sunken: { paddingHorizontal: space.md, borderRadius: radius.field, backgroundColor: colors.sunken },
+  raised: { backgroundColor: colors.card },
   multiline: {
     minHeight: 2 * size.target,
     maxHeight: 4 * size.target,
@@ -110,6 +129,8 @@ const useStyles = themedStyles(({ colors }) => ({
   title: {
     fontSize: typography.titleField.fontSize,
     fontWeight: typography.titleField.fontWeight,
+    maxHeight: 4 * size.target,
+    paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
     // The line shows the focus. A browser's ring would cut through the first letter.

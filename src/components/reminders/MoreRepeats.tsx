@@ -5,9 +5,8 @@ import { NumberField } from '@/components/form/TextField';
 import { useLocale, useTexts } from '@/components/hooks/context';
 import { Toggle } from '@/components/ui/Toggle';
 import { dateOf, type Day, weekdayOf } from '@/lib/dates/days';
-import { formatWeekday } from '@/lib/dates/format';
 import { monthWeekOf } from '@/lib/recurrence/anchor';
-import { repeatWords } from '@/lib/recurrence/describe';
+import { repeatWords, weekdayInWords } from '@/lib/recurrence/describe';
 import { LAST_WEEK, type RepeatRule } from '@/lib/recurrence/rule';
 
 import { reminderMessages } from './messages';
@@ -22,16 +21,17 @@ function DayOfMonthField({ rule, start, onChange }: Props): ReactNode {
   const t = useTexts(reminderMessages);
   const words = useTexts(repeatWords);
   const weekday = rule.weekdays?.[0] ?? weekdayOf(start);
-  const weekdayName = formatWeekday(weekday, 'long', useLocale());
+  const weekdayName = weekdayInWords(weekday, useLocale());
+  const every = rule.every || 1;
   const weeks = new Set([monthWeekOf(start), rule.monthWeek ?? LAST_WEEK, LAST_WEEK]);
   return (
     <ChoiceField<number | undefined>
       label={t.dayOfMonth}
       options={[
-        { value: undefined, label: words.months(1, words.date(rule.monthDay ?? dateOf(start))) },
+        { value: undefined, label: words.months(every, words.date(rule.monthDay ?? dateOf(start))) },
         ...[...weeks].map((week) => ({
           value: week,
-          label: words.months(1, words.nthWeekday(week, weekdayName)),
+          label: words.months(every, words.nthWeekday(week, weekdayName)),
         })),
       ]}
       value={rule.monthWeek}
@@ -55,6 +55,7 @@ export function MoreRepeats(props: Props): ReactNode {
       <NumberField
         label={t.every[rule.freq]}
         placeholder="1"
+        inWell
         value={rule.every}
         onChange={(every) => onChange({ ...rule, every })}
         testID="repeat-every"

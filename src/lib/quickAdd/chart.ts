@@ -5,7 +5,7 @@ import { readNumeral } from './numerals';
 import { isNumeral, type Token } from './tokens';
 
 /** A word or a `<rule>`, found from some token up to the token `end`. */
-export interface Match {
+interface Match {
   symbol: string;
   end: number;
   meaning: Meaning;

@@ -15,12 +15,10 @@ import {
   WEEKDAYS,
   yearOf,
 } from '@/lib/dates/days';
-import type { RepeatRule } from '@/lib/recurrence/rule';
+import { LAST_DATE, type RepeatRule } from '@/lib/recurrence/rule';
 import { nextSeriesDay, seriesDays } from '@/lib/recurrence/series';
 
 import type { Meaning, Unit } from './meaning';
-
-export const LAST_DATE = 31;
 
 /** Enough tries to reach a month with a 31st, or a year with a 29 February. */
 const TRIES = 9;

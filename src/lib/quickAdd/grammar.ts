@@ -3,7 +3,7 @@ import { fold } from '@/lib/text/fold';
 import { anyOf, type Meaning, type Rule, type Vocabulary } from './meaning';
 
 /** What both languages say in the same way. A vocabulary adds its wordings to these rules. */
-export const SHARED_RULES: Record<string, Rule> = {
+const SHARED_RULES: Record<string, Rule> = {
   numberWord: anyOf('<ones>', '<tens>', '<tens> -? <ones>'),
   number: anyOf('<digits>|<numberWord>'),
   hour: anyOf('<digitHour>', '<numberWord:hour>'),
@@ -38,7 +38,7 @@ export const SHARED_RULES: Record<string, Rule> = {
   currency: anyOf('$|€|£|₺|tl|usd|eur|gbp|euro|lira'),
 };
 
-export interface Element {
+interface Element {
   /** The words, suffixes and rules that fit here, each with the field that takes its value. */
   choices: Map<string, keyof Meaning | undefined>;
   optional: boolean;

@@ -26,7 +26,7 @@ export interface QuickAdd extends Schedule {
   chips: QuickAddChip[];
 }
 
-export interface QuickAddOptions {
+interface QuickAddOptions {
   now: Date;
   /** Whether 3/5 is 5 March. */
   monthFirst?: boolean;

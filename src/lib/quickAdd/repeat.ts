@@ -8,10 +8,10 @@ import {
   weekdayOf,
   WEEKDAYS,
 } from '@/lib/dates/days';
-import type { RepeatRule } from '@/lib/recurrence/rule';
+import { LAST_DATE, type RepeatRule } from '@/lib/recurrence/rule';
 import { seriesDays } from '@/lib/recurrence/series';
 
-import { addUnits, dayOf, firstDayOfRule, LAST_DATE, weekdaysOf } from './days';
+import { addUnits, dayOf, firstDayOfRule, weekdaysOf } from './days';
 import type { Meaning, Unit } from './meaning';
 
 const DAYS_IN: Record<Unit, number> = { day: 1, week: 7, month: 30, year: 365 };

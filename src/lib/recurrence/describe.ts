@@ -1,15 +1,16 @@
-import { type Day, dateOf, weekdayOf, weekFrom } from '@/lib/dates/days';
+import { type Day, dateOf, type Weekday, weekdayOf, weekFrom } from '@/lib/dates/days';
 import { formatDay, formatWeekday } from '@/lib/dates/format';
 import type { Locale } from '@/lib/i18n/locale';
 import { defineMessages, plural } from '@/lib/i18n/messages';
 
-import { LAST_WEEK, type RepeatRule } from './rule';
+import { LAST_DATE, LAST_WEEK, type RepeatRule } from './rule';
 
 const everyNth = (count: number, unit: string): string => `Every ${count === 1 ? unit : plural(count, unit)}`;
 
 export const repeatWords = defineMessages({
   en: {
     and: 'and',
+    weekday: (name: string) => name,
     workdays: 'Every weekday',
     days: (count: number) => everyNth(count, 'day'),
     afterDone: (count: number) => `${plural(count, 'day')} after it was last done`,
@@ -17,25 +18,31 @@ export const repeatWords = defineMessages({
       count === 1 ? `Every ${days}` : `${everyNth(count, 'week')} on ${days}`,
     months: (count: number, day: string) => `${everyNth(count, 'month')} on ${day}`,
     years: (count: number, date: string) => `${everyNth(count, 'year')} on ${date}`,
-    date: (date: number) => `day ${date}`,
+    date: (date: number) => (date === LAST_DATE ? 'the last day' : `day ${date}`),
     nthWeekday: (week: number, day: string) =>
       `the ${week === LAST_WEEK ? 'last' : ['first', 'second', 'third', 'fourth'][week - 1]} ${day}`,
     until: (rule: string, date: string) => `${rule}, until ${date}`,
   },
   tr: {
     and: 've',
+    // A weekday is capitalised only as part of a date.
+    weekday: (name) => name.toLowerCase(),
     workdays: 'Hafta içi her gün',
     days: (count) => (count === 1 ? 'Her gün' : `${count} günde bir`),
-    afterDone: (count) => `Son yapıldıktan ${count} gün sonra`,
+    afterDone: (count) => `Tamamlandıktan ${count} gün sonra`,
     weeks: (count, days) => (count === 1 ? `Her ${days}` : `${count} haftada bir, ${days}`),
     months: (count, day) => (count === 1 ? `Her ayın ${day}` : `${count} ayda bir, ayın ${day}`),
     years: (count, date) => (count === 1 ? `Her yıl ${date}` : `${count} yılda bir, ${date}`),
-    date: (date) => `${date}. günü`,
+    date: (date) => (date === LAST_DATE ? 'son günü' : `${date}. günü`),
     nthWeekday: (week, day) =>
       `${week === LAST_WEEK ? 'son' : ['ilk', 'ikinci', 'üçüncü', 'dördüncü'][week - 1]} ${day} günü`,
     until: (rule, date) => `${rule}, ${date} tarihine kadar`,
   },
 });
+
+/** The weekday's name, as it stands inside a sentence. */
+export const weekdayInWords = (weekday: Weekday, locale: Locale): string =>
+  repeatWords[locale.language].weekday(formatWeekday(weekday, 'long', locale));
 
 function describeWeekly({ weekdays, every = 1 }: RepeatRule, start: Day, locale: Locale): string {
   const words = repeatWords[locale.language];
@@ -43,7 +50,9 @@ function describeWeekly({ weekdays, every = 1 }: RepeatRule, start: Day, locale:
   const chosen = weekFrom(locale.firstWeekday).filter((weekday) => wanted.includes(weekday));
   if (every === 1 && chosen.length === 7) return words.days(1);
   if (every === 1 && chosen.length === 5 && chosen.every((weekday) => weekday <= 5)) return words.workdays;
-  const names = chosen.map((weekday) => formatWeekday(weekday, chosen.length > 2 ? 'short' : 'long', locale));
+  const names = chosen.map((weekday) =>
+    chosen.length > 2 ? formatWeekday(weekday, 'short', locale) : weekdayInWords(weekday, locale),
+  );
   const leading = names.slice(0, -1).join(', ');
   return words.weeks(every, leading ? `${leading} ${words.and} ${names.at(-1)}` : names.join());
 }
@@ -59,7 +68,7 @@ function describeRule(rule: RepeatRule, start: Day, locale: Locale): string {
     case 'weekly':
       return describeWeekly(rule, start, locale);
     case 'monthly': {
-      const weekday = formatWeekday(rule.weekdays?.[0] ?? weekdayOf(start), 'long', locale);
+      const weekday = weekdayInWords(rule.weekdays?.[0] ?? weekdayOf(start), locale);
       return words.months(every, monthWeek ? words.nthWeekday(monthWeek, weekday) : words.date(monthDay));
     }
     case 'yearly':

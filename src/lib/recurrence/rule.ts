@@ -6,6 +6,9 @@ export type Frequency = (typeof FREQUENCIES)[number];
 
 export const LAST_WEEK = -1;
 
+/** A monthly rule on this date falls on the last day of every month. */
+export const LAST_DATE = 31;
+
 export interface RepeatRule {
   freq: Frequency;
   /** Weekly: the chosen days. Monthly with `monthWeek`: the one day. Default: the first date's weekday. */

@@ -76,16 +76,17 @@ test.each(ZONES)('every rule agrees with a day-by-day oracle in %s', (zone) => {
 });
 
 test.each([
-  [{ freq: 'weekly', weekdays: [3, 1] }, 'Every Monday and Wednesday', 'Her Pazartesi ve Çarşamba'],
+  [{ freq: 'weekly', weekdays: [3, 1] }, 'Every Monday and Wednesday', 'Her pazartesi ve çarşamba'],
   [{ freq: 'weekly', weekdays: [1, 2, 3, 4, 5] }, 'Every weekday', 'Hafta içi her gün'],
-  [{ freq: 'weekly', every: 2 }, 'Every 2 weeks on Sunday', '2 haftada bir, Pazar'],
-  [{ freq: 'monthly' }, 'Every month on day 31', 'Her ayın 31. günü'],
-  [{ freq: 'monthly', monthWeek: -1 }, 'Every month on the last Sunday', 'Her ayın son Pazar günü'],
+  [{ freq: 'weekly', every: 2 }, 'Every 2 weeks on Sunday', '2 haftada bir, pazar'],
+  [{ freq: 'monthly' }, 'Every month on the last day', 'Her ayın son günü'],
+  [{ freq: 'monthly', monthDay: 30 }, 'Every month on day 30', 'Her ayın 30. günü'],
+  [{ freq: 'monthly', monthWeek: -1 }, 'Every month on the last Sunday', 'Her ayın son pazar günü'],
   [{ freq: 'yearly' }, 'Every year on 31 January', 'Her yıl 31 Ocak'],
   [
     { freq: 'interval', intervalDays: 3, afterDone: true },
     '3 days after it was last done',
-    'Son yapıldıktan 3 gün sonra',
+    'Tamamlandıktan 3 gün sonra',
   ],
 ])('%j is read back in words', (rule, inEnglish, inTurkish) => {
   expect(describeRepeat(rule, '2027-01-31', english)).toBe(inEnglish);
