@@ -33,6 +33,20 @@ test('the editor names each fault and keeps what was typed', async ({ page }) =>
   await expectDots(page, [6, 7, 8]);
 });
 
+test('a long title wraps in the editor, and takes no line break', async ({ page }) => {
+  await page.goto('/reminders/edit');
+  const title = page.getByTestId('field-title');
+  const long = 'Ask the pharmacy about the drops '.repeat(3).trim();
+  await title.fill(long.replace(' ', '\n'));
+  await title.press('Enter');
+  await expect(title).toHaveValue(long);
+  const overflow = await title.evaluate((box) => [
+    box.scrollWidth - box.clientWidth,
+    box.scrollHeight - box.clientHeight,
+  ]);
+  expect(overflow).toEqual([0, 0]);
+});
+
 test('closing an editor with changes asks first', async ({ page }) => {
   await page.goto('/');
   await page.getByTestId('empty-add').click();
@@ -78,6 +92,33 @@ test('a new alarm at a time that has passed goes to tomorrow', async ({ page }) 
   await page.getByRole('radio', { name: '07:00' }).click();
   await save(page);
   await expect(page.getByTestId('summary')).toContainText('07:00Next alarm · Tomorrow');
+});
+
+test('so does a daily one, which is then not overdue', async ({ page }) => {
+  await page.goto('/reminders/edit?kind=alarm');
+  await page.getByTestId('field-title').fill('Wake up');
+  await page.getByTestId('repeat-daily').click();
+  await page.getByRole('radio', { name: '07:00' }).click();
+  await save(page);
+  await expectSummary(page, 0, 0);
+});
+
+test('an occurrence that was moved past the end of its series can still be renamed', async ({ page }) => {
+  const moves = [{ day: '2027-01-04', to: '2027-01-06T19:00' }];
+  await startWithReminders(page, { ...swimming, endDate: '2027-01-04', moves });
+  await page.getByText('Swimming').click();
+  await page.getByTestId('field-title').fill('Diving');
+  await page.getByTestId('editor-save').click();
+  await page.getByTestId('scope-all').click();
+  await expect(rowOf(page, 'Diving')).toContainText('19:00');
+});
+
+test('an overdue reminder that is given another time comes to today', async ({ page }) => {
+  await startWithReminders(page, { startAt: '2027-01-04T08:00' });
+  await choose(page, 'move');
+  await pick(page, 'time', '16:45');
+  await save(page);
+  await expectSummary(page, 1, 0);
 });
 
 test('delete confirms, then offers Undo', async ({ page }) => {

@@ -88,8 +88,10 @@ function Schedule(): ReactNode {
   const { today, locale } = useModuleContext();
   const status = useAlertStatus((latest) => latest);
   const { permission, notificationCount, systemAlarmCount, scheduledUntil, failure } = status;
+  // Without permission, a page holds only the alarms that it rings itself.
+  const countOf = permission === 'granted' ? t.notificationCount : t.ringCount;
   const counts = caption(
-    notificationCount > 0 && t.notificationCount(notificationCount),
+    notificationCount > 0 && countOf(notificationCount),
     systemAlarmCount > 0 && t.alarmCount(systemAlarmCount),
   );
   return (

@@ -53,7 +53,14 @@ export function EditorFrame<Values>({
   const finish = async (action: () => Outcome): Promise<boolean> => {
     if (isFinishing.current) return false;
     isFinishing.current = true;
-    if ((await action()) === false) {
+    const outcome = await Promise.resolve()
+      .then(action)
+      .catch((error: unknown) => {
+        // What was typed stays, and Save can be tried again.
+        reportFailure(error);
+        return false;
+      });
+    if (outcome === false) {
       isFinishing.current = false;
       return false;
     }

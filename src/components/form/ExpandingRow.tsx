@@ -56,7 +56,13 @@ export function ExpandingRow({
 
 const useStyles = themedStyles(({ colors }) => ({
   well: { paddingHorizontal: space.md, borderRadius: radius.field, backgroundColor: colors.sunken },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.button },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.button,
+    paddingVertical: space.xs,
+  },
   label: { flexShrink: 1 },
   summary: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   content: { gap: space.sm, paddingBottom: space.md },

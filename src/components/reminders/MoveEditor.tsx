@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { MissingRecord } from '@/components/form/Sheet';
 import { useForm } from '@/components/form/useForm';
-import { useTexts } from '@/components/hooks/context';
+import { useTexts, useToday } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
 import { moveOccurrence } from '@/data/modules/reminders/actions';
+import { laterDay } from '@/lib/dates/days';
 import { plannedDay, plannedTime, toPlannedAt } from '@/lib/dates/wallClock';
 
 import { reminderMessages } from './messages';
@@ -14,7 +15,8 @@ import { WhenFields } from './WhenFields';
 
 function MoveForm({ reminder, occurrence: { day, dueDay, time } }: Target): ReactNode {
   const t = useTexts(reminderMessages);
-  const form = useForm({ key: `move:${reminder.id}@${day}`, initial: { to: toPlannedAt(dueDay, time) } });
+  const initial = { to: toPlannedAt(laterDay(dueDay, useToday()), time) };
+  const form = useForm({ key: `move:${reminder.id}@${day}`, initial });
   const { to } = form.values;
   return (
     <EditorFrame

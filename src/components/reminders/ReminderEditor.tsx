@@ -12,7 +12,8 @@ import { NEW_REMINDER_DRAFT } from '@/data/modules/reminders/create';
 import { deleteScopes, draftAt, editScopes, type Scope } from '@/data/modules/reminders/draft';
 import { draftSchema, type ReminderDraft } from '@/data/modules/reminders/schema';
 import { nextFullHour } from '@/data/modules/reminders/timing';
-import { isDay } from '@/lib/dates/days';
+import { earlierDay, isDay } from '@/lib/dates/days';
+import { plannedDay } from '@/lib/dates/wallClock';
 import { commonMessages } from '@/lib/i18n/common';
 import { problemsOf } from '@/lib/validation/check';
 
@@ -23,7 +24,9 @@ import { type Target, useRouteOccurrence } from './useRouteOccurrence';
 
 type Params = Partial<Record<'id' | 'day' | 'kind' | 'sourceModule' | 'sourceId', string>>;
 
-const check = (draft: ReminderDraft): ReturnType<typeof problemsOf> => problemsOf(draftSchema, draft);
+type Problems = ReturnType<typeof problemsOf>;
+
+const check = (draft: ReminderDraft): Problems => problemsOf(draftSchema, draft);
 
 function NewReminder({ day = '', kind, sourceModule, sourceId }: Params): ReactNode {
   const t = useTexts(reminderMessages);
@@ -53,9 +56,12 @@ function SavedReminder({ reminder, occurrence }: Target): ReactNode {
   const t = useTexts(reminderMessages);
   const { deleteTitle } = useTexts(formMessages);
   const common = useTexts(commonMessages);
-  const { day } = occurrence;
+  const { day, dueDay } = occurrence;
   const before = draftAt(reminder, occurrence);
-  const form = useForm({ key: `reminders:${reminder.id}@${day}`, initial: before, check });
+  // An occurrence that was moved past the series' end can still be edited where it is.
+  const checkInPlace = (draft: ReminderDraft): Problems =>
+    check(plannedDay(draft.startAt) === dueDay ? { ...draft, startAt: earlierDay(day, dueDay) } : draft);
+  const form = useForm({ key: `reminders:${reminder.id}@${day}`, initial: before, check: checkInPlace });
   const optionsFor = (scopes: Scope[], warns?: boolean): DialogOption<Scope>[] =>
     scopes.map((value) => ({ value, label: t.scopes[value], warns, testID: `scope-${value}` }));
 

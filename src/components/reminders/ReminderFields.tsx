@@ -27,7 +27,7 @@ const KINDS = ['reminder', 'alarm'] as const;
 interface Props {
   form: Form<ReminderDraft>;
   isNew: boolean;
-  /** No day was asked for, so a single alarm goes to the next time that the clock shows its time. */
+  /** No day was asked for, so an alarm goes to the next time that the clock shows its time. */
   hasOpenDate: boolean;
 }
 
@@ -43,7 +43,9 @@ export function ReminderFields({ form, isNew, hasOpenDate }: Props): ReactNode {
     form.set({ startAt: toPlannedAt(picked, time), repeat: repeat && followingDate(repeat, day, picked) });
   };
   const changeTime = (picked: Time | undefined, pickedKind = kind): void => {
-    const follows = followsTime && picked && pickedKind === 'alarm' && !repeat;
+    // Other rules take their days from the date, which then must not shift.
+    const namesItsDays = !repeat || repeat.freq === 'daily' || (repeat.freq === 'weekly' && repeat.weekdays);
+    const follows = followsTime && picked && pickedKind === 'alarm' && namesItsDays;
     form.set({
       kind: pickedKind,
       startAt: toPlannedAt(follows ? nextDayAt(picked, new Date()) : day, picked),
@@ -90,7 +92,7 @@ export function ReminderFields({ form, isNew, hasOpenDate }: Props): ReactNode {
         {repeat && <MoreRepeats rule={repeat} start={day} onChange={(rule) => form.set({ repeat: rule })} />}
         <Toggle
           label={t.keepReminding}
-          caption={t.keepRemindingHint(FOLLOW_UP_MINUTES.join(', '))}
+          caption={t.keepRemindingHint(...FOLLOW_UP_MINUTES)}
           {...form.field('keepReminding')}
         />
       </ExpandingRow>

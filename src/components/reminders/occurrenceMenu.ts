@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import History from 'lucide-react-native/icons/history';
@@ -26,7 +27,7 @@ import { reminderMessages } from './messages';
 
 type Option = DialogOption<() => void>;
 
-const MOVE_ICONS = { hour: Clock, evening: Moon, tomorrow: Sunrise };
+const MOVE_ICONS = { today: CalendarCheck, hour: Clock, evening: Moon, tomorrow: Sunrise };
 
 function option(name: string, label: string, icon: LucideIcon, run: () => void): Option {
   return { value: run, label, icon, testID: `menu-${name}` };

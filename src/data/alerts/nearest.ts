@@ -36,7 +36,7 @@ function edgeAt(moment: number, widest: typeof Math.min): Edge {
   return { day: toDay(day), time, dayBefore: toDay(day - 1), dayAfter: toDay(day + 1) };
 }
 
-export interface Wanted {
+interface Wanted {
   /** Only alerts after this moment. */
   after: number;
   count: number;

@@ -5,6 +5,7 @@ import { localDay } from '@/lib/dates/wallClock';
 import type { Locale } from '@/lib/i18n/locale';
 import { caption, type Language } from '@/lib/i18n/messages';
 import type { Alert } from '@/lib/platform/notifier/notifier';
+import { shorten } from '@/lib/text/cut';
 
 import { type PlannedAlert, rings } from './alert';
 import { alertMessages } from './messages';
@@ -17,11 +18,6 @@ export interface Wording {
   sound: Settings['reminderSound'];
   /** Names no record, for a phone with the app lock on. */
   isNeutral: boolean;
-}
-
-function shortened(text: string): string {
-  const characters = [...text.slice(0, 2 * DETAIL_LENGTH + 1)];
-  return characters.length > DETAIL_LENGTH ? `${characters.slice(0, DETAIL_LENGTH).join('')}…` : text;
 }
 
 function doneLabelOf(alert: PlannedAlert, language: Language): string | undefined {
@@ -44,7 +40,7 @@ export function worded(alert: PlannedAlert, wording: Wording, isLast: boolean): 
     (dueDay !== alertDay || !time) && formatRelativeDay(dueDay, alertDay, locale),
     time && formatTime(time, locale),
   );
-  const detail = !isNeutral && !isAlarm && plan.detail && shortened(plan.detail);
+  const detail = !isNeutral && !isAlarm && plan.detail && shorten(plan.detail, DETAIL_LENGTH);
   return {
     id: alert.id,
     kind: isAlarm ? 'alarm' : 'reminder',

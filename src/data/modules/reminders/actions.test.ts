@@ -24,6 +24,7 @@ import {
 } from './actions';
 import { draftAt, editScopes } from './draft';
 import { reminderSchema } from './schema';
+import { quickMoves } from './timing';
 
 const TODAY = '2027-03-17';
 const NOW = new Date('2027-03-17T10:00:00Z');
@@ -176,6 +177,28 @@ test('an alarm that is off has nothing due until it is on again', () => {
   expect(agendaOn(TODAY).timed).toEqual([]);
   switchAlarmOn(first(), NOW);
   expect(agendaOn(TODAY).timed).toHaveLength(1);
+});
+
+test('an alarm that is off and becomes a reminder is due again, with no day missed', () => {
+  startWith({
+    reminders: [
+      reminder({ kind: 'alarm', startAt: '2027-03-01T18:00', repeat: { freq: 'daily' }, off: true }),
+    ],
+  });
+  editReminder(editOf(TODAY, { kind: 'reminder' }), 'all', NOW);
+  expect(agendaOn(TODAY)).toMatchObject({ overdue: [], timed: [{ time: '18:00' }] });
+});
+
+test.each([
+  ['2027-03-15', ['today', 'hour', 'evening', 'tomorrow']],
+  ['2027-03-15T15:00', ['today', 'hour', 'evening', 'tomorrow']],
+  ['2027-03-15T08:00', ['hour', 'evening', 'tomorrow']],
+  [TODAY, ['hour', 'evening', 'tomorrow']],
+  ['2027-03-18T08:00', ['hour', 'evening']],
+])('at 10:00, a reminder for %s can be moved to %j', (startAt, names) => {
+  startWith({ reminders: [reminder({ startAt })] });
+  const occurrence = occurrenceOn(currentPlanOf(first()), startAt.slice(0, 10));
+  expect(quickMoves(occurrence, NOW).map(({ name }) => name)).toEqual(names);
 });
 
 test('switching on a single alarm that has rung sets it for the next such time', () => {

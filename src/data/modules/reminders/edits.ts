@@ -82,16 +82,17 @@ function editedSeries(edit: Edit, start: Day, now: Date): Reminder {
   const time = plannedTime(changed.time ? after.startAt : reminder.startAt);
   const isRescheduled = changed.date || changed.rule;
   const { title, note, kind, keepReminding, endDate, repeat } = after;
+  // Whoever sets a new time on an alarm expects it to ring, and a reminder has no switch at all.
+  const switchesOn = reminder.off && (isRescheduled || changed.time || kind === 'reminder');
   return {
     ...reminder,
     ...{ title, note, kind, keepReminding, endDate },
     startAt: repeat ? toPlannedAt(changed.date ? shownDay : start, time) : after.startAt,
     repeat: repeat && spelledOut(repeat, shownDay),
     moves: changed.date || changed.time ? reminder.moves?.filter((move) => move.day !== day) : reminder.moves,
-    ...(isRescheduled && { trackedFrom: localDay(now) }),
+    ...((isRescheduled || switchesOn) && { trackedFrom: localDay(now) }),
     ...(!repeat && { moves: undefined, pauses: undefined, removedDays: undefined }),
-    // Whoever sets a new time on an alarm expects it to ring.
-    ...((isRescheduled || changed.time) && { off: undefined }),
+    ...(switchesOn && { off: undefined }),
   };
 }
 

@@ -1,24 +1,28 @@
 import { defineMessages, plural } from '@/lib/i18n/messages';
+import { shorten } from '@/lib/text/cut';
+
+/** Leaves the undo bar room for what follows the title. */
+const brief = (title: string): string => shorten(title, 32);
 
 export const reminderNotices = defineMessages({
   en: {
-    saved: (title: string, when: string) => `Saved: ${title} · ${when}`,
-    moved: (title: string, when: string) => `Moved: ${title} · ${when}`,
+    saved: (title: string, when: string) => `Saved: ${brief(title)} · ${when}`,
+    moved: (title: string, when: string) => `Moved: ${brief(title)} · ${when}`,
     movedToToday: (count: number) => `${plural(count, 'reminder')} moved to today`,
-    paused: (title: string, day: string) => `Paused: ${title} · resumes ${day}`,
+    paused: (title: string, day: string) => `Paused: ${brief(title)} · resumes ${day}`,
     resumed: (title: string) => `Resumed: ${title}`,
-    switchedOn: (title: string, when: string) => `On: ${title} · ${when}`,
+    switchedOn: (title: string, when: string) => `On: ${brief(title)} · ${when}`,
     switchedOff: (title: string) => `Off: ${title}`,
     noneLeft: 'no dates left',
   },
   tr: {
-    saved: (title, when) => `Kaydedildi: ${title} · ${when}`,
-    moved: (title, when) => `Taşındı: ${title} · ${when}`,
+    saved: (title, when) => `Kaydedildi: ${brief(title)} · ${when}`,
+    moved: (title, when) => `Taşındı: ${brief(title)} · ${when}`,
     movedToToday: (count) => `${count} hatırlatıcı bugüne taşındı`,
-    paused: (title, day) => `Duraklatıldı: ${title} · yeniden başlama: ${day}`,
-    resumed: (title) => `Devam ediyor: ${title}`,
-    switchedOn: (title, when) => `Açıldı: ${title} · ${when}`,
-    switchedOff: (title) => `Kapatıldı: ${title}`,
+    paused: (title, day) => `Duraklatıldı: ${brief(title)} · yeniden başlama: ${day}`,
+    resumed: (title) => `Sürdürülüyor: ${title}`,
+    switchedOn: (title, when) => `Açıldı: ${brief(title)} · ${when}`,
+    switchedOff: (title) => `Devre dışı: ${title}`,
     noneLeft: 'başka tarih kalmadı',
   },
 });

@@ -11,7 +11,7 @@ import type { Reminder } from './schema';
 
 export const STANDINGS = ['overdue', 'upcoming', 'off', 'finished'] as const;
 
-export type Standing = (typeof STANDINGS)[number];
+type Standing = (typeof STANDINGS)[number];
 
 interface Placing {
   standing: Standing;

@@ -24,18 +24,23 @@ export function nextFullHour(now: Date): PlannedAt {
   return `${localPlannedAt(new Date(now.getTime() + HOUR_MS)).slice(0, -2)}00`;
 }
 
+interface QuickMove {
+  name: 'today' | 'hour' | 'evening' | 'tomorrow';
+  to: PlannedAt;
+}
+
 /** The places that the menu offers to move an occurrence to. */
-export function quickMoves(
-  { dueDay, time }: Occurrence,
-  now: Date,
-): { name: 'hour' | 'evening' | 'tomorrow'; to: PlannedAt }[] {
+export function quickMoves({ dueDay, time }: Occurrence, now: Date): QuickMove[] {
   const today = localDay(now);
-  const moves = [
+  const moves: QuickMove[] = [
+    ...(dueDay < today && time !== EVENING ? [{ name: 'today', to: toPlannedAt(today, time) } as const] : []),
     { name: 'hour', to: localPlannedAt(new Date(now.getTime() + HOUR_MS)) },
     { name: 'evening', to: toPlannedAt(today, EVENING) },
     { name: 'tomorrow', to: toPlannedAt(addDays(today, 1), time) },
-  ] as const;
-  return moves.filter(({ to }) => to > localPlannedAt(now) && to !== toPlannedAt(dueDay, time));
+  ];
+  return moves.filter(
+    ({ to }) => (to === today || to > localPlannedAt(now)) && to !== toPlannedAt(dueDay, time),
+  );
 }
 
 /** The first open occurrence whose time has not passed. */

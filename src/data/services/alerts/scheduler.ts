@@ -15,7 +15,7 @@ export const SETTLE_MS = 300;
 export const LAUNCH_DELAY_MS = 1000;
 export const RETRY_MS = 30_000;
 
-export interface Scheduler {
+interface Scheduler {
   /** Runs a pass after any that is under way. Resolves to whether everything was scheduled. */
   refill(): Promise<boolean>;
   /** Follows the store, the clock and the phone until the returned function is called. */
