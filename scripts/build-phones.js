@@ -4,8 +4,6 @@ const { execFileSync } = require('node:child_process');
 // On Linux, the Hermes compiler is shipped for x64 only.
 const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
 const options = ['--platform', 'ios', '--platform', 'android', '--output-dir', 'dist-phones'];
-// As in a release build, debug information goes into the map and not into the bytecode.
-options.push('--source-maps');
 if (!hasHermes) options.push('--no-bytecode');
 
 execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], { stdio: 'inherit' });
