@@ -1,4 +1,4 @@
-export type Queue = (job: () => Promise<void>) => Promise<void>;
+type Queue = (job: () => Promise<void>) => Promise<void>;
 
 /** Runs each job once the one before it has ended, well or not. */
 export function createQueue(): Queue {

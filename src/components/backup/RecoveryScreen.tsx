@@ -9,11 +9,12 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Curtain } from '@/components/ui/Curtain';
 import { SettingsCard } from '@/components/ui/SettingsCard';
+import { collections } from '@/data/registry';
 import { backups, useBackups } from '@/data/services/backups';
 import { guardRecovery, openRecovery, retryLoading, useRecovery } from '@/data/services/backups/recovery';
 import { countRecords } from '@/data/services/backups/rules';
 import { useStorageStatus } from '@/data/storage/persistence';
-import type { State } from '@/data/storage/store';
+import type { Salvage } from '@/data/storage/salvage';
 import { describeError } from '@/lib/describeError';
 import { commonMessages } from '@/lib/i18n/common';
 
@@ -21,11 +22,18 @@ import { storageMessages } from './messages';
 import { RestoreSources } from './RestoreSources';
 import { fillsScreen, StepCard } from './StepCard';
 
-function Salvaged({ salvaged }: { salvaged: State }): ReactNode {
+function Salvaged({ state: salvaged, damaged }: Salvage): ReactNode {
   const t = useTexts(storageMessages);
+  const { language } = useLocale();
   const count = countRecords(salvaged);
+  const names = damaged.map((name) => collections[name].label[language]);
   return (
     <SettingsCard title={t.readable} caption={t.readableCount(count)}>
+      {names.length > 0 && (
+        <AppText tone="olive" testID="recovery-damaged">
+          {t.damaged(names.join(', '))}
+        </AppText>
+      )}
       {count > 0 && (
         <Button
           kind="secondary"
@@ -48,9 +56,9 @@ function Unreadable({ error }: { error: unknown }): ReactNode {
   const t = useTexts(storageMessages);
   const common = useTexts(commonMessages);
   const { language } = useLocale();
-  const { salvaged, isOwnerUnconfirmed, failure } = useRecovery();
+  const { salvage, isOwnerUnconfirmed, failure } = useRecovery();
   const step = useBackups((state) => state.step);
-  const isBusy = salvaged !== undefined && fillsScreen(step);
+  const isBusy = salvage !== undefined && fillsScreen(step);
   useEffect(() => guardRecovery(), []);
   return (
     <Curtain
@@ -60,16 +68,16 @@ function Unreadable({ error }: { error: unknown }): ReactNode {
       message={isBusy ? undefined : t.unreadableHint}
       testID="storage-recovery"
     >
-      {salvaged && <StepCard step={step} salvaged={salvaged} />}
+      {salvage && <StepCard step={step} salvaged={salvage.state} />}
       {!isBusy && (
         <>
           <AppText variant="caption" tone="textSecond" centered selectable>
             {describeError(error, language)}
           </AppText>
           <Button label={common.tryAgain} onPress={retryLoading} testID="recovery-retry" />
-          {salvaged ? (
+          {salvage ? (
             <>
-              <Salvaged salvaged={salvaged} />
+              <Salvaged {...salvage} />
               <RestoreSources />
             </>
           ) : (

@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   table: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   headings: { justifyContent: 'flex-end' },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   count: { minWidth: '20%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -7,7 +7,7 @@ import { currentContext } from './context';
 
 export const NOTICE_MS = 5000;
 
-export interface Notice {
+interface Notice {
   message: string;
   undo?: () => void;
 }

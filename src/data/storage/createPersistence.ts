@@ -4,7 +4,7 @@ import type { KeyValueStore } from '@/lib/platform/keyValueTypes';
 import { createQueue } from '@/lib/queue';
 
 import { createRepository } from './repository';
-import { salvage } from './salvage';
+import { type Salvage, salvage } from './salvage';
 import { initialState, type State } from './store';
 import { NewerDataError } from './storedFormat';
 
@@ -24,7 +24,7 @@ export interface Persistence {
   /** Loads again after a failure. */
   retryLoading(): Promise<void>;
   /** What can be read of data that failed to load. */
-  salvage(): Promise<State>;
+  salvage(): Promise<Salvage>;
   /** Resolves once every change made so far is stored, and rejects if one cannot be. */
   flushStore(): Promise<void>;
   /** Stores the changes first and shows them after, so that a failure changes nothing. */

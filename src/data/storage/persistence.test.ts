@@ -154,7 +154,7 @@ describe('loading', () => {
     await app.flushStore();
     await jest.advanceTimersByTimeAsync(60_000);
     expect(app.status()).toEqual({ phase: 'unreadable', failure: new Error('Row too big') });
-    expect((await app.salvage()).notes).toHaveLength(2);
+    expect(await app.salvage()).toMatchObject({ state: { notes: { length: 2 } }, damaged: ['notes'] });
     expect(disk.changes).toBe(0);
 
     disk.heal();
@@ -177,7 +177,7 @@ describe('loading', () => {
       phase: 'unreadable',
       failure: expect.objectContaining({ message: expect.stringMatching(/is (missing|damaged)\.$/) }),
     });
-    const salvaged = await app.salvage();
+    const { state: salvaged } = await app.salvage();
     expect([salvaged.notes.length, salvaged.lock.enabled, disk.changes]).toEqual([count, isLocked, 0]);
 
     await Promise.all([app.replaceStored(salvaged), app.loaded]);

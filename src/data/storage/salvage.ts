@@ -1,5 +1,5 @@
 import type { Collection } from '@/data/module';
-import { collections } from '@/data/registry';
+import { type CollectionName, collectionNames, collections } from '@/data/registry';
 import type { KeyValueStore } from '@/lib/platform/keyValueTypes';
 
 import type { State } from './store';
@@ -15,6 +15,12 @@ import {
   type StoredData,
   toState,
 } from './storedFormat';
+
+export interface Salvage {
+  state: State;
+  /** The collections that lost records. */
+  damaged: CollectionName[];
+}
 
 /** Damage is expected here: what cannot be read is left out. */
 async function readOrSkip<Value>(read: () => Promise<Value>): Promise<Value | undefined> {
@@ -35,18 +41,23 @@ async function findChunks(store: KeyValueStore): Promise<Root['chunks']> {
 }
 
 /** Reads what it can of data that failed to load, one chunk at a time. It writes nothing. */
-export async function salvage(store: KeyValueStore): Promise<State> {
+export async function salvage(store: KeyValueStore): Promise<Salvage> {
   const root = await readOrSkip(async () => parseRoot((await store.read([ROOT_KEY]))[0] ?? '', MIGRATIONS));
   // The lock's setting is lost with the root, and may have been on.
   const data: StoredData = { ...(root?.values ?? { lock: { enabled: true } }) };
+  const damaged = new Set<string>();
   for (const [name, ids] of Object.entries(root?.chunks ?? (await findChunks(store)))) {
     const collection = (collections as Record<string, Collection<object>>)[name];
     const latest = new Map<unknown, object>();
     for (const key of ids.map((id) => chunkKey(name, id))) {
       const items = await readOrSkip(async () => parseChunk(key, (await store.read([key]))[0]));
+      if (!items) damaged.add(name);
       items?.forEach((item) => latest.set(collection?.keyOf(item) ?? item, item));
     }
     data[name] = [...latest.values()];
   }
-  return toState(data, root?.version ?? MIGRATIONS.length + 1, MIGRATIONS);
+  return {
+    state: toState(data, root?.version ?? MIGRATIONS.length + 1, MIGRATIONS),
+    damaged: collectionNames.filter((name) => damaged.has(name)),
+  };
 }

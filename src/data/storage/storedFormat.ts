@@ -7,7 +7,7 @@ import { initialDeviceState, initialState, type State } from './store';
 /** The collections, the settings and the device's slices, by name, as some version of the app stored them. */
 export type StoredData = Fields;
 
-export type Migration = (data: StoredData) => StoredData;
+type Migration = (data: StoredData) => StoredData;
 
 /** The first takes version 1 to 2, and so on. Append one for each change of format; never edit one. */
 export const MIGRATIONS: readonly Migration[] = [];

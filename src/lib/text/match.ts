@@ -6,7 +6,7 @@ import { fold } from './fold';
 /** The folded words of what was typed. They are only ever compared as text, never as patterns. */
 export type Words = readonly string[];
 
-export interface Segment {
+interface Segment {
   text: string;
   isMatch: boolean;
 }

@@ -13,7 +13,7 @@ import { shownText } from './text';
 
 export const TRASH_DAYS = 30;
 
-export type GroupName = 'pinned' | 'today' | 'week' | 'month' | 'earlier';
+type GroupName = 'pinned' | 'today' | 'week' | 'month' | 'earlier';
 
 const noteHref = (id: string): Href => ({ pathname: '/notes/note', params: { id } });
 

@@ -16,7 +16,7 @@ import { fitToNotes, isBlank, isSameText, type NoteText } from './text';
 export const EDITOR_LIMIT = 10 * BODY_LIMIT;
 
 /** An open note. Every change is stored at once; the draft adds what only the editor needs. */
-export interface NoteDraft extends NoteText {
+interface NoteDraft extends NoteText {
   /** The point to revert to. A new note has none. */
   opened?: Note;
   /** The notes that hold the text past the limit. */

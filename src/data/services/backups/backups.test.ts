@@ -123,7 +123,7 @@ describe('a restore', () => {
       disk.values.delete('chunk:notes:1'),
     );
     await pick(sample);
-    await Promise.all([confirmRestore(await app.salvage()), app.loaded]);
+    await Promise.all([confirmRestore((await app.salvage()).state), app.loaded]);
     expect(await reloaded(disk)).toMatchObject({
       lock: { enabled: true },
       vehicles: [{ name: 'Hatchback' }],

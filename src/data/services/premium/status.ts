@@ -8,7 +8,7 @@ import { withTimeLimit } from '@/lib/timeLimit';
 
 export const STORE_TIME_LIMIT_MS = 15_000;
 
-export interface StoreContact {
+interface StoreContact {
   /** A purchase is waiting for payment or approval. */
   isPending?: boolean;
   /** Why the latest call in the background failed. Settings mentions it; nothing else is disturbed. */
