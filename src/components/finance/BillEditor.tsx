@@ -8,11 +8,14 @@ import type { Form } from '@/components/form/useForm';
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { moneyMessages } from '@/components/money/messages';
 import { MoneyFields } from '@/components/money/MoneyFields';
+import { AppText } from '@/components/ui/AppText';
 import { saveBill } from '@/data/modules/finance/actions';
+import { isSeries, seriesOf } from '@/data/modules/finance/billDates';
 import { billStates, billType } from '@/data/modules/finance/billPlans';
 import { editedSchedule } from '@/data/modules/finance/billSchedule';
 import type { Bill } from '@/data/modules/finance/schema';
 import { useStore } from '@/data/storage/store';
+import { spelledOut } from '@/lib/recurrence/anchor';
 
 import { financeMessages } from './messages';
 
@@ -20,12 +23,15 @@ function ScheduleFields({ form }: { form: Form<Bill> }): ReactNode {
   const t = useTexts(financeMessages);
   const { language } = useModuleContext().locale;
   const { values } = form;
-  const stored = useStore(({ bills, completions }) =>
-    billStates(bills, completions, language).find(({ id }) => id === values.id),
-  );
+  const stored = useStore((state) => billStates(state, language).find(({ id }) => id === values.id));
   const schedule = editedSchedule(values, stored);
   return (
     <>
+      {stored?.bill.paid && !isSeries(values) && (
+        <AppText variant="caption" tone="textSecond">
+          {t.paidOnce}
+        </AppText>
+      )}
       <DateField
         {...form.field('dueDate')}
         label={schedule.isNext ? t.nextDueDate : t.dueDate}
@@ -34,7 +40,8 @@ function ScheduleFields({ form }: { form: Form<Bill> }): ReactNode {
       />
       <RepeatField
         {...form.field('repeat')}
-        start={values.restartsOn ?? values.dueDate}
+        value={values.repeat && spelledOut(values.repeat, seriesOf(values).start)}
+        start={schedule.day}
         onChange={(repeat) => form.set(schedule.withRule(repeat))}
       />
     </>

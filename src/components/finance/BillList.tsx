@@ -20,7 +20,7 @@ const NONE_HELD: ReadonlyMap<string, Day> = new Map();
 export function BillList(tabs: TabProps): ReactNode {
   const t = useTexts(financeMessages);
   const { language } = useLocale();
-  const states = useStore(({ bills, completions }) => billStates(bills, completions, language));
+  const states = useStore((state) => billStates(state, language));
   const [held, setHeld] = useState(NONE_HELD);
   useEffect(() => {
     if (held === NONE_HELD) return;

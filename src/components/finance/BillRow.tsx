@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { reopenOccurrence } from '@/data/agenda/actions';
 import { agendaMessages } from '@/data/agenda/messages';
 import type { Occurrence } from '@/data/agenda/plan';
-import { billEditor } from '@/data/modules/finance/billPlans';
+import { billEditor } from '@/data/modules/finance/links';
 import type { BillLine } from '@/data/modules/finance/lists';
 import { reportFailure } from '@/data/services/notices';
 import { formatRelativeDay } from '@/lib/dates/format';
@@ -54,19 +54,17 @@ export function BillRow({ line, onPay }: Props): ReactNode {
   const { today, locale } = useModuleContext();
   const { plan, day, outcome } = line.occurrence;
   const isOverdue = !outcome && day < today;
-  const due = formatRelativeDay(day, today, locale);
-  const ending =
-    outcome &&
-    (outcome.skipped
-      ? agenda.skipped
-      : t.paidOn(formatRelativeDay(localDay(new Date(outcome.doneAt)), today, locale)));
+  const paidDay = outcome && !outcome.skipped ? localDay(new Date(outcome.doneAt)) : undefined;
+  const { repeat } = line.bill;
   return (
     <Row
       title={plan.title}
       caption={caption(
         isOverdue && agenda.overdue,
-        due,
-        ending ?? (plan.repeat && describeRepeat(plan.repeat, plan.start, locale)),
+        day !== paidDay && formatRelativeDay(day, today, locale),
+        paidDay && t.paidOn(formatRelativeDay(paidDay, today, locale)),
+        outcome?.skipped && agenda.skipped,
+        !outcome && repeat && plan.repeat && describeRepeat(repeat, plan.start, locale),
       )}
       captionTone={isOverdue ? 'olive' : undefined}
       faded={outcome !== undefined}
@@ -74,7 +72,7 @@ export function BillRow({ line, onPay }: Props): ReactNode {
       trailing={
         <View style={styles.end}>
           <AppText variant="strong" tone={outcome ? 'textThird' : 'text'} style={styles.amount}>
-            {plan.detail}
+            {outcome?.detail ?? plan.detail}
           </AppText>
           <BillAction line={line} onPay={onPay} />
         </View>

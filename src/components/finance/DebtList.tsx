@@ -5,7 +5,8 @@ import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { section } from '@/components/ui/CardList';
 import { Row } from '@/components/ui/Row';
 import { agendaMessages } from '@/data/agenda/messages';
-import { debtEditor, DIRECTIONS, isSettled, remainingOf } from '@/data/modules/finance/debts';
+import { describeDebt, isSettled, remainingOf } from '@/data/modules/finance/debts';
+import { debtEditor } from '@/data/modules/finance/links';
 import { debtGroups } from '@/data/modules/finance/lists';
 import type { Debt } from '@/data/modules/finance/schema';
 import { useStore } from '@/data/storage/store';
@@ -19,9 +20,8 @@ import { financeMessages } from './messages';
 function DebtRow({ debt }: { debt: Debt }): ReactNode {
   const t = useTexts(financeMessages);
   const agenda = useTexts(agendaMessages);
-  const direction = useTexts(DIRECTIONS[debt.direction]);
-  const { today, locale, currency } = useModuleContext();
-  const money = (minor: number): string => formatMoney(minor, debt.currency ?? currency, locale.language);
+  const context = useModuleContext();
+  const { today, locale, currency } = context;
   const settled = isSettled(debt);
   const dueDate = settled ? undefined : debt.dueDate;
   const isOverdue = dueDate !== undefined && dueDate < today;
@@ -30,13 +30,12 @@ function DebtRow({ debt }: { debt: Debt }): ReactNode {
       title={debt.counterparty}
       caption={caption(
         settled && t.settled,
-        direction,
-        money(debt.amountMinor),
+        describeDebt(debt, debt.amountMinor, context),
         isOverdue && agenda.overdue,
         dueDate && formatRelativeDay(dueDate, today, locale),
       )}
       captionTone={isOverdue ? 'olive' : undefined}
-      value={t.remaining(money(remainingOf(debt)))}
+      value={t.remaining(formatMoney(remainingOf(debt), debt.currency ?? currency, locale.language))}
       valueTone={settled ? 'textThird' : undefined}
       faded={settled}
       onPress={() => router.push(debtEditor(debt.id))}

@@ -9,6 +9,7 @@ import { Choices } from '@/components/ui/Chip';
 import { glyphs } from '@/components/ui/glyphs';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { financeModule } from '@/data/modules/finance';
+import { billEditor, debtEditor, transactionEditor } from '@/data/modules/finance/links';
 import type { Glyph } from '@/lib/glyphs';
 
 import { financeMessages } from './messages';
@@ -17,10 +18,10 @@ export const TABS = ['bills', 'transactions', 'debts'] as const;
 
 type Tab = (typeof TABS)[number];
 
-const KINDS: Record<Tab, { glyph: Glyph; editor: Href }> = {
-  bills: { glyph: 'bill', editor: '/finance/bill-edit' },
-  transactions: { glyph: 'transaction', editor: '/finance/transaction-edit' },
-  debts: { glyph: 'debt', editor: '/finance/debt-edit' },
+const KINDS: Record<Tab, { glyph: Glyph; editor(): Href }> = {
+  bills: { glyph: 'bill', editor: billEditor },
+  transactions: { glyph: 'transaction', editor: transactionEditor },
+  debts: { glyph: 'debt', editor: debtEditor },
 };
 
 export interface TabProps {
@@ -51,7 +52,7 @@ export function FinanceList<Item extends { id: string }>({ tab, onTab, ...list }
           testID="statistics"
         />
       }
-      onAdd={() => router.push(editor)}
+      onAdd={() => router.push(editor())}
       empty={{ icon: glyphs[glyph], ...t.empty[tab] }}
     >
       <Choices

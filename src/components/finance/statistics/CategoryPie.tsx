@@ -17,6 +17,8 @@ import { Figure } from './Figure';
 const RADIUS = 2 * space.xxl;
 /** A thinner slice has no room for its label. */
 const LEAST_LABELLED_PERCENT = 6;
+/** The library draws a label's disc on every slice, with or without a text. */
+const UNLABELLED = { textBackgroundColor: 'transparent' };
 /** Each accent is drawn at these opacities, in hexadecimal. */
 const STRENGTHS = ['FF', 'B8', '78', '40'];
 
@@ -50,15 +52,13 @@ export function CategoryPie({
           data={slices.map(({ minor }, i) => ({
             value: minor,
             color: shades[i],
-            ...(percentOf(minor) >= LEAST_LABELLED_PERCENT &&
-              slices.length > 1 && {
-                text: t.percent(percentOf(minor)),
-                ...centring(percentOf(minor)),
-              }),
+            ...(percentOf(minor) >= LEAST_LABELLED_PERCENT && slices.length > 1
+              ? { text: t.percent(percentOf(minor)), ...centring(percentOf(minor)) }
+              : UNLABELLED),
           }))}
           radius={RADIUS}
           showText
-          showTextBackground={slices.length > 1}
+          showTextBackground
           labelsPosition="outward"
           textSize={typography.caption.fontSize}
           textColor={colors.text}

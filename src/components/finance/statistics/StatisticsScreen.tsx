@@ -11,6 +11,7 @@ import { Header } from '@/components/ui/Header';
 import { MonthHeading } from '@/components/ui/MonthHeading';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { DIRECTIONS, openDebtTotals } from '@/data/modules/finance/debts';
+import { transactionEditor } from '@/data/modules/finance/links';
 import { monthStatistics } from '@/data/modules/finance/statistics';
 import { useStore } from '@/data/storage/store';
 import { addMonths, monthOf } from '@/lib/dates/days';
@@ -61,7 +62,7 @@ export function StatisticsScreen(): ReactNode {
           icon={glyphs.finance}
           title={t.nothingTitle}
           hint={t.nothingHint}
-          onAdd={() => router.push('/finance/transaction-edit')}
+          onAdd={() => router.push(transactionEditor())}
         />
       )}
       {currencies.map((statistics) => (

@@ -1,19 +1,18 @@
-import type { Href } from 'expo-router';
-
-import { outcomesOf } from '@/data/agenda/completions';
+import { NO_OUTCOMES, outcomesOf } from '@/data/agenda/completions';
 import { nextOpen, occurrenceOn } from '@/data/agenda/occurrences';
 import { type Occurrence, ON_TIME, type Outcomes, type Plan, type PlanType } from '@/data/agenda/plan';
 import { momentOf } from '@/lib/dates/wallClock';
+import { groupBy } from '@/lib/groups';
 import type { Language } from '@/lib/i18n/messages';
 import { memoEach, memoLast } from '@/lib/memo';
 import { formatMoney } from '@/lib/money/format';
 
+import { isScheduled, paidDayOf, seriesOf } from './billDates';
 import type { Ledger } from './ledger';
-import type { Bill } from './schema';
+import { billEditor } from './links';
+import type { Bill, Transaction } from './schema';
 
 export const DUE_SOON_DAYS = 7;
-
-export const billEditor = (id: string): Href => ({ pathname: '/finance/bill-edit', params: { id } });
 
 export const billType: PlanType = {
   glyph: 'bill',
@@ -32,21 +31,24 @@ export interface BillState {
   id: string;
   bill: Bill;
   plan: Plan;
+  /** A plan for each unpaid date of an earlier schedule. */
+  reopened: readonly Plan[];
   /** The earliest unpaid date. */
   next?: Occurrence;
   /** The latest paid or skipped date. */
   last?: Occurrence;
 }
 
+const DAILY = { freq: 'daily' } as const;
+
 function withFirstPayment({ paid, paidAt, dueDate }: Bill, completed: Outcomes): Outcomes {
   if (!paid) return completed;
   return new Map(completed).set(dueDate, { doneAt: paidAt ?? momentOf(dueDate).toISOString() });
 }
 
-function stateOf(bill: Bill, completed: Outcomes, language: Language): BillState {
-  const { id, dueDate, restartsOn, repeat } = bill;
-  const outcomes = withFirstPayment(bill, completed);
-  const plan: Plan = {
+function planOf(bill: Bill, outcomes: Outcomes, language: Language): Plan {
+  const { id, repeat, restartsOn } = bill;
+  return {
     id,
     type: billType,
     sourceModule: 'finance',
@@ -54,23 +56,74 @@ function stateOf(bill: Bill, completed: Outcomes, language: Language): BillState
     kind: 'reminder',
     title: bill.payee,
     detail: formatMoney(bill.amountMinor, bill.currency, language),
-    start: restartsOn ?? dueDate,
-    repeat,
+    ...seriesOf(bill),
+    // Only a series keeps its history, so a bill that no longer repeats is a series of one day.
+    ...(!repeat && restartsOn && { repeat: DAILY, endDate: restartsOn }),
     outcomes,
     alerts: ON_TIME,
   };
-  const lastDay = outcomes.size > 0 ? [...outcomes.keys()].sort().at(-1) : undefined;
-  const last = lastDay ? occurrenceOn(plan, lastDay) : undefined;
-  return { id, bill, plan, next: nextOpen(plan, plan.start), last };
 }
 
-const statesIn = memoLast((language: Language) =>
-  memoEach((bill: Bill, completed: Outcomes) => stateOf(bill, completed, language)),
+function stateOf(bill: Bill, outcomes: Outcomes, language: Language): BillState {
+  const { id, reopenedDays = [] } = bill;
+  const plan = planOf(bill, outcomes, language);
+  const reopened = reopenedDays
+    .filter((day) => !outcomes.has(day) && !isScheduled(bill, day))
+    .sort()
+    .map((start) => ({ ...plan, id: `${id}/${start}`, start, repeat: undefined, outcomes: NO_OUTCOMES }));
+  const [earliest = plan] = reopened;
+  const lastDay = outcomes.size > 0 ? [...outcomes.keys()].sort().at(-1) : undefined;
+  const last = lastDay ? occurrenceOn(plan, lastDay) : undefined;
+  return { id, bill, plan, reopened, next: nextOpen(earliest, earliest.start), last };
+}
+
+/** A paid date shows what its expense says, whatever the bill's amount has become since. */
+function withPaidAmounts(state: BillState, expenses: readonly Transaction[], language: Language): BillState {
+  const { bill, plan } = state;
+  const differing = expenses.filter(
+    ({ amountMinor, currency }) => amountMinor !== bill.amountMinor || currency !== bill.currency,
+  );
+  if (differing.length === 0) return state;
+  const outcomes = new Map(plan.outcomes);
+  for (const expense of differing) {
+    const day = paidDayOf(expense, bill);
+    const outcome = outcomes.get(day);
+    if (outcome)
+      outcomes.set(day, { ...outcome, detail: formatMoney(expense.amountMinor, expense.currency, language) });
+  }
+  return stateOf(bill, outcomes, language);
+}
+
+const expensesByBill = memoLast((transactions: Ledger['transactions']) =>
+  groupBy(
+    transactions.filter(({ billId }) => billId),
+    ({ billId }) => billId,
+  ),
 );
 
+const cachesFor = memoLast((language: Language) => ({
+  plain: memoEach((bill: Bill, completed: Outcomes) =>
+    stateOf(bill, withFirstPayment(bill, completed), language),
+  ),
+  paid: memoEach((state: BillState, expenses: readonly Transaction[]) =>
+    withPaidAmounts(state, expenses, language),
+  ),
+}));
+
 export const billStates = memoLast(
-  (bills: Ledger['bills'], completions: Ledger['completions'], language: Language): readonly BillState[] => {
-    const cached = statesIn(language);
-    return bills.map((bill) => cached(bill, outcomesOf(completions, bill.id)));
+  ({ bills, transactions, completions }: Ledger, language: Language): readonly BillState[] => {
+    const { plain, paid } = cachesFor(language);
+    const expensesOf = expensesByBill(transactions);
+    return bills.map((bill) => {
+      const state = plain(bill, outcomesOf(completions, bill.id));
+      const expenses = expensesOf.get(bill.id);
+      return expenses ? paid(state, expenses) : state;
+    });
   },
+  ({ bills, transactions, completions }, language) => [bills, transactions, completions, language],
 );
+
+export function billPlans(ledger: Ledger, language: Language): Plan[] {
+  const states = billStates(ledger, language);
+  return states.map(({ plan }) => plan).concat(states.flatMap(({ reopened }) => reopened));
+}

@@ -4,12 +4,13 @@ import type { Day } from '@/lib/dates/days';
 import { localDay } from '@/lib/dates/wallClock';
 import { newId } from '@/lib/platform/ids';
 
+import { isScheduled, isSeries, paidDayOf } from './billDates';
 import { BILLS } from './categories';
 import type { Ledger } from './ledger';
 import type { Bill, Transaction } from './schema';
 
 function pays(transaction: Transaction, bill: Bill, day: Day): boolean {
-  return transaction.billId === bill.id && (transaction.billDay ?? bill.dueDate) === day;
+  return transaction.billId === bill.id && paidDayOf(transaction, bill) === day;
 }
 
 function isPaid({ completions }: Ledger, bill: Bill, day: Day): boolean {
@@ -31,16 +32,23 @@ function expenseFor(bill: Bill, day: Day, { doneAt }: Outcome): Transaction {
   };
 }
 
+/** A date that the schedule has left behind would vanish with its payment, so the bill keeps it. */
+function reopened(bill: Bill, day: Day): Bill {
+  const { reopenedDays = [] } = bill;
+  return isScheduled(bill, day) || reopenedDays.includes(day)
+    ? bill
+    : { ...bill, reopenedDays: [...reopenedDays, day] };
+}
+
 function marked(ledger: Ledger, bill: Bill, day: Day, outcome: Outcome | undefined): Partial<Ledger> {
-  const occurrence = { plan: bill, day };
-  if (day !== bill.dueDate || outcome?.skipped) {
-    return { completions: withCompletion(ledger.completions, occurrence, outcome) };
-  }
+  const isOnBill = day === bill.dueDate && !outcome?.skipped;
   const { paidAt: _, ...rest } = bill;
-  const changed = outcome ? { ...rest, paid: true, paidAt: outcome.doneAt } : { ...rest, paid: false };
+  const first = outcome ? { ...rest, paid: true, paidAt: outcome.doneAt } : { ...rest, paid: false };
+  const flagged = isOnBill ? first : bill;
+  const changed = outcome ? flagged : reopened(flagged, day);
   return {
-    bills: ledger.bills.map((other) => (other === bill ? changed : other)),
-    completions: withCompletion(ledger.completions, occurrence, undefined),
+    bills: changed === bill ? ledger.bills : ledger.bills.map((other) => (other === bill ? changed : other)),
+    completions: withCompletion(ledger.completions, { plan: bill, day }, isOnBill ? undefined : outcome),
   };
 }
 
@@ -66,7 +74,7 @@ export function withEditedBill({ bills, transactions }: Ledger, edited: Bill): P
 
   // A notification may have paid the bill while its editor was open.
   const bill = { ...edited, paid: stored.paid, paidAt: stored.paidAt };
-  const isOneTime = !stored.repeat && !stored.restartsOn && !bill.repeat;
+  const isOneTime = !isSeries(stored) && !isSeries(bill);
   const corrected = (expense: Transaction): Transaction =>
     pays(expense, stored, stored.dueDate) &&
     expense.amountMinor === stored.amountMinor &&

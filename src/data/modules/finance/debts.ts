@@ -1,5 +1,3 @@
-import type { Href } from 'expo-router';
-
 import { outcomesOf, withCompletion } from '@/data/agenda/completions';
 import { ON_TIME, type Outcome, type Outcomes, type Plan, type PlanType } from '@/data/agenda/plan';
 import type { ModuleContext } from '@/data/module';
@@ -11,14 +9,13 @@ import { formatMoney } from '@/lib/money/format';
 import { totalsByCurrency } from '@/lib/money/totals';
 
 import type { Ledger } from './ledger';
+import { debtEditor } from './links';
 import type { Debt } from './schema';
 
 export const DIRECTIONS: Record<Debt['direction'], Localized> = {
   owe: { en: 'I owe', tr: 'Borcum' },
   owed: { en: 'Owed to me', tr: 'Alacağım' },
 };
-
-export const debtEditor = (id: string): Href => ({ pathname: '/finance/debt-edit', params: { id } });
 
 export const debtType: PlanType = {
   glyph: 'debt',
@@ -70,11 +67,19 @@ export function settleDebt(
   return { completions, debts: ledger.debts.map((other) => (other === debt ? changed : other)) };
 }
 
-function planOf(
+/** Whose debt it is, and this much of it: "I owe · ₺300.00". */
+export function describeDebt(
   debt: Debt,
-  skips: Outcomes,
+  minor: Minor,
   { locale: { language }, currency }: ModuleContext,
-): Plan | undefined {
+): string {
+  return caption(
+    DIRECTIONS[debt.direction][language],
+    formatMoney(minor, debt.currency ?? currency, language),
+  );
+}
+
+function planOf(debt: Debt, skips: Outcomes, context: ModuleContext): Plan | undefined {
   const { id, dueDate, ticked } = debt;
   if (!dueDate || (isSettled(debt) && !ticked)) return undefined;
   const due = remainingOf(ticked ? { ...debt, paidMinor: ticked.paidBeforeMinor } : debt);
@@ -85,10 +90,7 @@ function planOf(
     sourceId: id,
     kind: 'reminder',
     title: debt.counterparty,
-    detail: caption(
-      DIRECTIONS[debt.direction][language],
-      formatMoney(due, debt.currency ?? currency, language),
-    ),
+    detail: describeDebt(debt, due, context),
     start: dueDate,
     outcomes: ticked ? new Map([[dueDate, ticked]]) : skips,
     alerts: ON_TIME,

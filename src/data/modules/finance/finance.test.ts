@@ -36,7 +36,7 @@ const debt: Debt = {
 
 const firstOpen = (today: string) => agendaUntil(today).open[0]!;
 const payOn = (today: string) => completeOccurrence(firstOpen(today), noonOn(today));
-const states = () => billStates(stored().bills, stored().completions, 'en');
+const states = () => billStates(stored(), 'en');
 const schedule = (bill = stored().bills[0]!) => editedSchedule(bill, states()[0]);
 const edit = (changes: Partial<Bill>) => saveBill({ ...stored().bills[0]!, ...changes });
 
@@ -157,6 +157,79 @@ describe('editing a bill', () => {
     saveBill(weekly);
     expect(agendaUntil('2027-03-07').openDays).toEqual(['2027-02-28', '2027-03-07']);
   });
+
+  test('a paid date shows what was paid, not the new amount', () => {
+    startWith({ bills: [monthly] });
+    payOn('2027-01-31');
+    edit({ amountMinor: 30000 });
+    expect(states()).toMatchObject([
+      { last: { outcome: { detail: '₺250.00' } }, plan: { detail: '₺300.00' } },
+    ]);
+  });
+
+  test.each(['2027-01-31', '2027-02-28'])(
+    '%s is owed again if it is taken back after the date changed',
+    (day) => {
+      startWith({ bills: [monthly] });
+      payOn('2027-01-31');
+      payOn('2027-02-28');
+      edit(schedule().withDay('2027-03-15'));
+      reopenOccurrence(agendaUntil('2027-03-01').settled.find((paid) => paid.day === day)!);
+      expect(agendaUntil('2027-03-31').openDays).toEqual([day, '2027-03-15']);
+      expect([states()[0]?.next?.day, schedule().day]).toEqual([day, '2027-03-15']);
+      expect(problemsOf(billSchema, stored().bills[0])).toEqual({});
+
+      payOn('2027-03-01');
+      expect(agendaUntil('2027-03-31')).toMatchObject({
+        openDays: ['2027-03-15'],
+        settledDays: ['2027-01-31', '2027-02-28'],
+      });
+      expect(stored().transactions).toHaveLength(2);
+    },
+  );
+
+  test('a bill that stops repeating keeps its history and one last date', () => {
+    startWith({ bills: [monthly] });
+    payOn('2027-01-31');
+    edit(schedule().withRule(undefined));
+    expect(agendaUntil('2027-12-31')).toMatchObject({
+      settledDays: ['2027-01-31'],
+      openDays: ['2027-02-28'],
+    });
+  });
+
+  test.each([
+    [['rule'], ['2027-02-28', '2027-03-31']],
+    [
+      ['rule', 'day'],
+      ['2027-02-20', '2027-03-20'],
+    ],
+    [
+      ['day', 'rule'],
+      ['2027-02-20', '2027-03-20'],
+    ],
+  ])('a paid one-time bill given a new %j keeps its payment, and owes %j', (steps, openDays) => {
+    startWith({ bills: [once] });
+    payOn('2027-01-31');
+    let draft = stored().bills[0]!;
+    for (const step of steps) {
+      const { withDay, withRule } = schedule(draft);
+      draft = { ...draft, ...(step === 'day' ? withDay('2027-02-20') : withRule({ freq: 'monthly' })) };
+    }
+    expect(schedule(draft).day).toBe(openDays[0]);
+    saveBill({ ...draft, amountMinor: 30000 });
+    expect(agendaUntil('2027-03-31')).toMatchObject({ settledDays: ['2027-01-31'], openDays });
+    expect(stored().transactions).toMatchObject([{ amountMinor: 25000 }]);
+  });
+});
+
+test('search tells transactions apart by their amount, latest first', () => {
+  startWith({ bills: [monthly] });
+  payOn('2027-01-31');
+  edit({ amountMinor: 30000 });
+  payOn('2027-02-28');
+  const entries = financeModule.searchEntries?.(stored(), contextOn('2027-03-01'));
+  expect(entries?.map(({ text }) => text)).toEqual(['₺300.00', '₺300.00 · Water', '₺250.00 · Water']);
 });
 
 describe('deleting', () => {

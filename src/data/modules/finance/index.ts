@@ -2,7 +2,7 @@ import { defineCollection, defineModule } from '@/data/module';
 import { addDays } from '@/lib/dates/days';
 import type { Localized } from '@/lib/i18n/messages';
 
-import { billStates, billType, DUE_SOON_DAYS } from './billPlans';
+import { billPlans, billStates, billType, DUE_SOON_DAYS } from './billPlans';
 import { settleBill } from './bills';
 import { debtPlans, debtType, settleDebt } from './debts';
 import { billSchema, debtSchema, transactionSchema } from './schema';
@@ -35,15 +35,12 @@ export const financeModule = defineModule({
     },
     { label: debtType.label, glyph: 'debt', href: '/finance/debt-edit' },
   ],
-  tile({ bills, completions }, { today, locale: { language } }) {
+  tile(ledger, { today, locale: { language } }) {
     const until = addDays(today, DUE_SOON_DAYS);
-    const due = billStates(bills, completions, language).filter(({ next }) => next && next.day <= until);
+    const due = billStates(ledger, language).filter(({ next }) => next && next.day <= until);
     return { figure: String(due.length), caption: dueSoon[language](due.length) };
   },
-  plans: (ledger, context) =>
-    billStates(ledger.bills, ledger.completions, context.locale.language)
-      .map(({ plan }) => plan)
-      .concat(debtPlans(ledger, context)),
+  plans: (ledger, context) => billPlans(ledger, context.locale.language).concat(debtPlans(ledger, context)),
   settle(ledger, { plan, day }, outcome) {
     if (plan.type === debtType) {
       const debt = ledger.debts.find(({ id }) => id === plan.sourceId);
@@ -52,5 +49,5 @@ export const financeModule = defineModule({
     const bill = ledger.bills.find(({ id }) => id === plan.sourceId);
     return bill ? settleBill(ledger, bill, day, outcome) : {};
   },
-  searchEntries: (ledger, { locale }) => financeEntries(ledger, locale.language),
+  searchEntries: financeEntries,
 });

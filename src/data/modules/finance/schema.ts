@@ -1,4 +1,4 @@
-import { type InferType, object } from 'yup';
+import { array, type InferType, object } from 'yup';
 
 import { optionalRepeatSchema } from '@/lib/recurrence/schema';
 import {
@@ -28,6 +28,8 @@ export const billSchema = object({
   paidAt: instant().optional(),
   /** Where the series counts from, once its date or rule was changed after a payment. */
   restartsOn: day().optional(),
+  /** Dates of an earlier schedule whose payment was taken back. */
+  reopenedDays: array(day()).optional(),
 });
 
 export const transactionSchema = object({

@@ -1,46 +1,49 @@
-import type { Href } from 'expo-router';
-
-import type { SearchEntry } from '@/data/module';
-import type { Language } from '@/lib/i18n/messages';
+import type { ModuleContext, SearchEntry } from '@/data/module';
+import { caption, type Language } from '@/lib/i18n/messages';
 import { memoEach } from '@/lib/memo';
+import { formatMoney } from '@/lib/money/format';
 
-import { billEditor } from './billPlans';
 import { categoryName } from './categories';
-import { debtEditor } from './debts';
+import { describeDebt } from './debts';
 import type { Ledger } from './ledger';
+import { billEditor, debtEditor, transactionEditor } from './links';
+import { latestFirst } from './lists';
 import type { Bill, Debt, Transaction } from './schema';
 
-export const transactionEditor = (id: string): Href => ({
-  pathname: '/finance/transaction-edit',
-  params: { id },
-});
-
-const billEntry = memoEach(({ id, payee }: Bill): SearchEntry => ({
+const billEntry = memoEach(({ id, payee, amountMinor, currency }: Bill, language: Language): SearchEntry => ({
   id,
   glyph: 'bill',
   title: payee,
+  text: formatMoney(amountMinor, currency, language),
   href: billEditor(id),
 }));
 
-const debtEntry = memoEach(({ id, counterparty }: Debt): SearchEntry => ({
-  id,
+const debtEntry = memoEach((debt: Debt, context: ModuleContext): SearchEntry => ({
+  id: debt.id,
   glyph: 'debt',
-  title: counterparty,
-  href: debtEditor(id),
+  title: debt.counterparty,
+  text: describeDebt(debt, debt.amountMinor, context),
+  href: debtEditor(debt.id),
 }));
 
-const transactionEntry = memoEach(({ id, category, note }: Transaction, language: Language): SearchEntry => ({
-  id,
-  glyph: 'transaction',
-  title: categoryName(category, language),
-  text: note,
-  href: transactionEditor(id),
-}));
+const transactionEntry = memoEach(
+  ({ id, category, note, amountMinor, currency }: Transaction, language: Language): SearchEntry => ({
+    id,
+    glyph: 'transaction',
+    title: categoryName(category, language),
+    text: caption(formatMoney(amountMinor, currency, language), note),
+    href: transactionEditor(id),
+  }),
+);
 
-export function financeEntries({ bills, debts, transactions }: Ledger, language: Language): SearchEntry[] {
+export function financeEntries(
+  { bills, debts, transactions }: Ledger,
+  context: ModuleContext,
+): SearchEntry[] {
+  const { language } = context.locale;
   return [
-    ...bills.map((bill) => billEntry(bill)),
-    ...debts.map((debt) => debtEntry(debt)),
-    ...transactions.map((transaction) => transactionEntry(transaction, language)),
+    ...bills.map((bill) => billEntry(bill, language)),
+    ...debts.map((debt) => debtEntry(debt, context)),
+    ...latestFirst(transactions).map((transaction) => transactionEntry(transaction, language)),
   ];
 }

@@ -1,0 +1,10 @@
+import type { Href } from 'expo-router';
+
+export const billEditor = (id?: string): Href => ({ pathname: '/finance/bill-edit', params: { id } });
+
+export const transactionEditor = (id?: string): Href => ({
+  pathname: '/finance/transaction-edit',
+  params: { id },
+});
+
+export const debtEditor = (id?: string): Href => ({ pathname: '/finance/debt-edit', params: { id } });
