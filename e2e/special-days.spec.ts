@@ -55,3 +55,11 @@ test('a trip has a dot on each of its days', async ({ page }) => {
   await expect(page.getByTestId('day-dot')).toHaveCount(4);
   await expect(page.getByTestId('day-2027-01-25').getByTestId('day-dot')).toBeVisible();
 });
+
+test('a two-digit year is refused with its cause', async ({ page }) => {
+  await page.goto('/special-days/edit');
+  await page.getByTestId('field-title').fill('Mum');
+  await page.getByTestId('field-year').fill('62');
+  await page.getByTestId('editor-save').click();
+  await expect(page.getByText('Enter 1900 or more.', { exact: true })).toBeVisible();
+});

@@ -8,7 +8,7 @@ export const checklistMessages = defineMessages({
     remove: (name: string) => `Remove ${name}`,
   },
   tr: {
-    addItem: 'Listeye ekle',
+    addItem: 'Listeye ekleyin',
     quantity: 'Miktar',
     quantityShort: 'Miktar',
     remove: (name) => `Kaldır: ${name}`,

@@ -9,6 +9,7 @@ import { useLocale, useTexts, useToday } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
 import { useLayout } from '@/components/ui/layout';
 import { occasionMessages } from '@/data/modules/occasions/messages';
+import type { SpecialDay } from '@/data/modules/occasions/schema';
 import { specialDayType } from '@/data/modules/occasions/specialDays';
 import {
   type DateParts,
@@ -17,8 +18,15 @@ import {
   toParts,
   type YearlyDate,
 } from '@/data/modules/occasions/yearlyDate';
-import { addMonths, FIRST_DAY, firstDayOf } from '@/lib/dates/days';
+import { addMonths, FIRST_DAY, firstDayOf, yearOf } from '@/lib/dates/days';
 import { formatDay } from '@/lib/dates/format';
+import { type Problem, problem } from '@/lib/validation/problems';
+
+/** A year typed as "62" makes no real date, but the user needs to hear why. */
+function yearProblems({ date }: SpecialDay): Record<string, Problem> {
+  const [{ year = Infinity }, first] = [toParts(date), yearOf(FIRST_DAY)];
+  return year < first ? { year: problem('tooSmall', first) } : {};
+}
 
 /** Typed, not picked: a date picker cannot leave out the year, and a year of birth is far to scroll. */
 function YearlyDateField({ value, onChange, error }: FieldProps<YearlyDate>): ReactNode {
@@ -44,7 +52,7 @@ function YearlyDateField({ value, onChange, error }: FieldProps<YearlyDate>): Re
             <NumberField label={t.dayOfMonth} {...part('date')} />
           </View>
           <View style={layout.fill}>
-            <NumberField label={t.year} {...part('year')} />
+            <NumberField label={t.year} placeholder="1990" {...part('year')} />
           </View>
         </View>
         {monthDayOf(value) === '02-29' && (
@@ -66,12 +74,13 @@ export function SpecialDayEditor(): ReactNode {
       title={useTexts(specialDayType.label)}
       blank={{ date: monthDayOf(today), remindDaysBefore: 1 }}
       nameOf={({ title }) => title}
+      check={yearProblems}
       alerts
     >
       {(form, isNew) => (
         <>
           <TitleField label={t.title} autoFocus={isNew} {...form.field('title')} />
-          <YearlyDateField {...form.field('date')} />
+          <YearlyDateField {...form.field('date')} error={form.errors.year ?? form.errors.date} />
           <NumberField label={t.remindDaysBefore} {...form.field('remindDaysBefore')} />
           <AppText variant="caption" tone="textSecond">
             {t.alsoOnTheDay}

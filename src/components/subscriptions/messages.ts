@@ -29,7 +29,7 @@ export const subscriptionMessages = defineMessages({
     cycle: 'Ödeme dönemi',
     nextRenewal: 'Sıradaki yenileme',
     active: 'Etkin',
-    activeCaption: 'Toplama dahil edilir, her yenilemeden 2 gün önce hatırlatılır.',
+    activeCaption: 'Toplama dahil edilir ve her yenilemeden 2 gün önce hatırlatılır.',
     paused: 'Duraklatılanlar',
     renews: (date) => `Yenileme: ${date}`,
   },

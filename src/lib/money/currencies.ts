@@ -42,10 +42,13 @@ const BORROWERS: Readonly<Record<string, Set<Currency>>> = {
   '¥': codes('CNY'),
 };
 
-/** The currency that a typed sign or code stands for, where `current` is the likeliest. */
+/** What people write in place of a sign. */
+const WORDS = new Map(Object.entries({ TL: '₺', LIRA: '₺', LİRA: '₺', EURO: '€', AVRO: '€', DOLAR: '$' }));
+
+/** The currency that a typed sign, code or word stands for, where `current` is the likeliest. */
 export function currencyMarked(typed: string, current: Currency): Currency | undefined {
-  const mark = typed.toUpperCase();
+  const written = typed.toUpperCase().replace(/\.$/, '');
+  const mark = WORDS.get(written) ?? written;
   if (mark === current || BORROWERS[mark]?.has(current)) return current;
-  if (mark === 'TL') return 'TRY';
   return Object.keys(SIGNS).find((code) => code === mark || SIGNS[code] === mark);
 }

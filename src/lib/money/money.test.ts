@@ -87,6 +87,9 @@ test('minor units follow the currency', () => {
 test.each([
   ['₺250', 'GBP', 'TRY'],
   [' 250 tl ', 'EUR', 'TRY'],
+  ['250 TL.', 'EUR', 'TRY'],
+  ['250 lira', 'EUR', 'TRY'],
+  ['250 Euro', 'TRY', 'EUR'],
   ['250€', 'TRY', 'EUR'],
   ['usd 250', 'TRY', 'USD'],
   ['$250', 'CAD', 'CAD'],
@@ -94,6 +97,11 @@ test.each([
   ['250', 'SEK', 'SEK'],
 ])('"%s" beside %s is in %s', (text, current, currency) => {
   expect(splitCurrency(text, current)).toEqual({ figure: '250', currency });
+});
+
+test('an amount copied from the list keeps its sign apart from its currency', () => {
+  const read = (text: string) => parseAmount(splitCurrency(text, 'TRY').figure, 'TRY', 'tr');
+  expect([read('+₺1.250,00'), read('−₺1.250,00')]).toEqual([125000, 'negative']);
 });
 
 test('a word that is no currency stays in the figure', () => {

@@ -4,23 +4,23 @@ import { AMOUNT_LIMIT } from '@/lib/validation/fields';
 import { type Currency, currencyMarked, decimalsOf, type Minor } from './currencies';
 import { MARKS } from './format';
 
-export type AmountFault = 'unreadable' | 'negative' | 'ambiguous' | 'tooPrecise' | 'tooLarge';
+type AmountFault = 'unreadable' | 'negative' | 'ambiguous' | 'tooPrecise' | 'tooLarge';
 
-export interface MarkedAmount {
+interface MarkedAmount {
   /** What was typed, without the currency's sign or code. */
   figure: string;
   currency: Currency;
 }
 
-const BEFORE = /^[^\d\s.,+−-]+/;
-const AFTER = /[^\d\s.,]+$/;
+const BEFORE = /^[+−-]?([^\d\s.,+−-]+)/;
+const AFTER = /([^\d\s.,]+\.?)$/;
 const GROUPED = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*$/;
 const LONE_BEFORE_THREE = /^\d*([.,])\d{3}$/;
 
 /** Takes the currency out of "₺250" or "250 TL". Text that names none is in `current`. */
 export function splitCurrency(text: string, current: Currency): MarkedAmount {
   const typed = text.trim();
-  const mark = (BEFORE.exec(typed) ?? AFTER.exec(typed))?.[0];
+  const mark = (BEFORE.exec(typed) ?? AFTER.exec(typed))?.[1];
   const currency = mark && currencyMarked(mark, current);
   return currency
     ? { figure: typed.replace(mark, '').trim(), currency }

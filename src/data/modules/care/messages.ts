@@ -28,7 +28,7 @@ export const careMessages = defineMessages({
     kinds: { pet: 'Evcil hayvan', plant: 'Bitki' },
     editSubject: (name) => `Düzenle: ${name}`,
     noTasks: 'Henüz bakım görevi yok',
-    noTasksHint: 'Besleme, sulama, veteriner ya da gübreleme ekleyip sıklığını seçin.',
+    noTasksHint: 'Besleme, sulama, veteriner ya da gübreleme görevi ekleyip sıklığını seçin.',
     chooseSubject: 'Hangisi için?',
     addSubject: 'Hayvan veya bitki ekle',
     action: 'Görev',

@@ -29,12 +29,11 @@ export function forecastOf(entries: readonly CycleEntry[]): Forecast | undefined
   return { averageCycle, nextStart: addDays(latest, averageCycle) };
 }
 
-const lastDayOf = ({ startDate, endDate = startDate }: CycleEntry): Day => endDate;
+const endOf = ({ startDate, endDate = startDate }: CycleEntry): Day => endDate;
 
 /** Another entry that shares a day with this one: the same period, logged twice. */
 export function findOverlap(entries: readonly CycleEntry[], entry: CycleEntry): CycleEntry | undefined {
   return entries.find(
-    (other) =>
-      other.id !== entry.id && other.startDate <= lastDayOf(entry) && entry.startDate <= lastDayOf(other),
+    (other) => other.id !== entry.id && other.startDate <= endOf(entry) && entry.startDate <= endOf(other),
   );
 }

@@ -10,13 +10,13 @@ import type { Transaction } from './schema';
 
 const MONTHS_SHOWN = 6;
 
-export interface MonthTotals {
+interface MonthTotals {
   month: Month;
   income: Minor;
   expense: Minor;
 }
 
-export interface CategoryTotal {
+interface CategoryTotal {
   category: string;
   minor: Minor;
 }

@@ -3,7 +3,7 @@ import { defineMessages, plural } from '@/lib/i18n/messages';
 export const occasionMessages = defineMessages({
   en: {
     nothingAhead: 'coming up',
-    nextOne: 'is the next one',
+    nextOne: 'a special day or a trip',
     daysToNext: (count: number): string => (count === 1 ? 'day to the next' : 'days to the next'),
     inDays: (count: number) => `in ${plural(count, 'day')}`,
     specialDays: 'Special days',
@@ -31,8 +31,8 @@ export const occasionMessages = defineMessages({
   },
   tr: {
     nothingAhead: 'yaklaşan gün',
-    nextOne: 'sıradaki gün',
-    daysToNext: () => 'gün kaldı',
+    nextOne: 'özel gün ya da seyahat var',
+    daysToNext: () => 'sıradakine kalan gün',
     inDays: (count) => `${count} gün sonra`,
     specialDays: 'Özel günler',
     noSpecialDays: 'Henüz özel gün yok',
@@ -42,7 +42,7 @@ export const occasionMessages = defineMessages({
     month: 'Ay',
     dayOfMonth: 'Gün',
     year: 'Yıl (isteğe bağlı)',
-    leapDay: 'Şubatın 28 çektiği yıllarda 28 Şubat’ta gösterilir.',
+    leapDay: 'Şubat ayının 28 çektiği yıllarda 28 Şubat’ta hatırlatılır.',
     remindDaysBefore: 'Kaç gün önce hatırlatılsın',
     alsoOnTheDay: 'Günü geldiğinde de hatırlatılır.',
     trips: 'Seyahatler',

@@ -1,8 +1,8 @@
 import { array, type InferType, object } from 'yup';
 
 import { isDay } from '@/lib/dates/days';
-import { problem } from '@/lib/validation/problems';
 import { day, endDay, flag, id, text, title, wholeNumber } from '@/lib/validation/fields';
+import { problem } from '@/lib/validation/problems';
 
 import { firstOccasion } from './yearlyDate';
 

@@ -26,7 +26,7 @@ export const shoppingMessages = defineMessages({
     editList: 'Listeyi yeniden adlandır ya da sil',
     progress: (open, checked) => `${open} alınacak · ${checked} alındı`,
     noItems: 'Bu liste boş',
-    noItemsHint: 'Ürünleri yukarıya art arda yazın.',
+    noItemsHint: 'Alacaklarınızı yukarıdaki alana tek tek yazın.',
     item: 'Ürün',
     qty: 'Miktar',
     editItem: (name) => `Düzenle: ${name}`,
