@@ -49,7 +49,7 @@ export const vehicleMessages = defineMessages({
     dateOrDistance: (parts) => parts.join(' veya '),
     maintenance: 'Bakım',
     type: 'Yapılan işlem',
-    commonTypes: ['Yağ değişimi', 'Muayene', 'Lastik değişimi', 'Sigorta'],
+    commonTypes: ['Yağ değişimi', 'Muayene', 'Lastik', 'Sigorta'],
     date: 'Tarih',
     cost: 'Tutar',
     nextDueDate: 'Sonraki bakım',
