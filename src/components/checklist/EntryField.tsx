@@ -71,13 +71,12 @@ const useStyles = themedStyles(({ colors }) => ({
   well: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.md,
     paddingRight: space.xs,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  text: { flex: 5 },
+  text: { flex: 5, paddingLeft: space.md, borderRadius: radius.field },
   quantity: { flex: 2, paddingLeft: space.sm, borderLeftWidth: 1, borderLeftColor: colors.hairline },
 }));

@@ -8,9 +8,9 @@ export const checklistMessages = defineMessages({
     remove: (name: string) => `Remove ${name}`,
   },
   tr: {
-    addItem: 'Listeye ekleyin',
+    addItem: 'Listeye ekle',
     quantity: 'Miktar',
-    quantityShort: 'Miktar',
+    quantityShort: 'Adet',
     remove: (name) => `Kaldır: ${name}`,
   },
 });

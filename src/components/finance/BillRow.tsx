@@ -57,33 +57,37 @@ export function BillRow({ line, onPay }: Props): ReactNode {
   const paidDay = outcome && !outcome.skipped ? localDay(new Date(outcome.doneAt)) : undefined;
   const { repeat } = line.bill;
   return (
-    <Row
-      title={plan.title}
-      caption={caption(
-        isOverdue && agenda.overdue,
-        day !== paidDay && formatRelativeDay(day, today, locale),
-        paidDay && t.paidOn(formatRelativeDay(paidDay, today, locale)),
-        outcome?.skipped && agenda.skipped,
-        !outcome && repeat && plan.repeat && describeRepeat(repeat, plan.start, locale),
-      )}
-      captionTone={isOverdue ? 'olive' : undefined}
-      faded={outcome !== undefined}
-      onPress={() => router.push(billEditor(plan.sourceId))}
-      trailing={
-        <View style={styles.end}>
-          <AppText variant="strong" tone={outcome ? 'textThird' : 'text'} style={styles.amount}>
-            {outcome?.detail ?? plan.detail}
-          </AppText>
-          <BillAction line={line} onPay={onPay} />
-        </View>
-      }
-      testID="bill-row"
-    />
+    <View style={styles.line} testID="bill-row">
+      <View style={styles.texts}>
+        <Row
+          title={plan.title}
+          caption={caption(
+            isOverdue && agenda.overdue,
+            day !== paidDay && formatRelativeDay(day, today, locale),
+            paidDay && t.paidOn(formatRelativeDay(paidDay, today, locale)),
+            outcome?.skipped && agenda.skipped,
+            !outcome && repeat && plan.repeat && describeRepeat(repeat, plan.start, locale),
+          )}
+          captionTone={isOverdue ? 'olive' : undefined}
+          faded={outcome !== undefined}
+          onPress={() => router.push(billEditor(plan.sourceId))}
+        />
+      </View>
+      <View style={styles.end}>
+        <AppText variant="strong" tone={outcome ? 'textThird' : 'text'} style={styles.amount}>
+          {outcome?.detail ?? plan.detail}
+        </AppText>
+        <BillAction line={line} onPay={onPay} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  end: { maxWidth: '50%', alignItems: 'flex-end', marginLeft: space.md, paddingTop: space.md },
+  // An amount that does not fit beside the texts drops beneath them, and so never breaks.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  texts: { flexGrow: 1, flexBasis: '50%' },
+  end: { maxWidth: '100%', alignItems: 'flex-end', marginLeft: 'auto', paddingTop: space.md },
   // The action's target is taller than its text, so the amount may sit in its upper margin.
   amount: { maxWidth: '100%', marginBottom: -space.sm, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

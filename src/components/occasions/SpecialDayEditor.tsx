@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoiceField, Field } from '@/components/form/Field';
 import { RecordEditor } from '@/components/form/RecordEditor';
@@ -47,7 +47,7 @@ function YearlyDateField({ value, onChange, error }: FieldProps<YearlyDate>): Re
     <>
       <ChoiceField label={t.month} options={months} {...part('month')} />
       <Field error={error}>
-        <View style={layout.row}>
+        <View style={[layout.row, styles.inputs]}>
           <View style={layout.fill}>
             <NumberField label={t.dayOfMonth} {...part('date')} />
           </View>
@@ -90,3 +90,6 @@ export function SpecialDayEditor(): ReactNode {
     </RecordEditor>
   );
 }
+
+// The inputs stay level when one label wraps.
+const styles = StyleSheet.create({ inputs: { alignItems: 'flex-end' } });

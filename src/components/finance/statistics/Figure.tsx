@@ -26,8 +26,15 @@ export function Figure({ label, value, color, testID }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+  // An amount that does not fit beside its label drops beneath it, and so never breaks.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingVertical: space.xs,
+  },
   swatch: { width: size.smallIcon, height: size.smallIcon, borderRadius: radius.pill },
-  label: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  label: { flexGrow: 1, flexBasis: '45%', minWidth: 0 },
+  value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
