@@ -49,5 +49,5 @@ export const financeModule = defineModule({
     const bill = ledger.bills.find(({ id }) => id === plan.sourceId);
     return bill ? settleBill(ledger, bill, day, outcome) : {};
   },
-  searchEntries: financeEntries,
+  searchEntries: (ledger, context) => financeEntries(ledger, context),
 });
