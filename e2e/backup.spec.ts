@@ -72,6 +72,7 @@ test('damaged data opens recovery, which exports the rest and restores a backup'
   });
   await page.reload();
   await page.getByTestId('recovery-open').click();
+  await expect(page.getByTestId('recovery-damaged')).toContainText('missing from: Notes.');
   const { data } = JSON.parse(await download(page, 'recovery-export'));
   expect([data.reminders.length, data.notes.length]).toEqual([3, 0]);
 

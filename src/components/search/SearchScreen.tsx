@@ -29,7 +29,9 @@ import { useRecordsInView } from './useRecordsInView';
 
 function Result({ entry, words }: { entry: SearchEntry; words: Words }): ReactNode {
   const layout = useLayout();
+  const context = useModuleContext();
   const snippet = snippetOf(entry, words);
+  const detail = entry.detail?.(context);
   return (
     <Touchable
       feedback="dim"
@@ -42,6 +44,11 @@ function Result({ entry, words }: { entry: SearchEntry; words: Words }): ReactNo
         <AppText>
           <MarkedText text={entry.title} words={words} />
         </AppText>
+        {detail ? (
+          <AppText variant="caption" tone="textThird">
+            {detail}
+          </AppText>
+        ) : null}
         {snippet ? (
           <AppText variant="caption" tone="textSecond" numberOfLines={2}>
             <MarkedText text={snippet} words={words} />

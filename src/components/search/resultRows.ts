@@ -3,7 +3,7 @@ import { useDeferredValue } from 'react';
 /** About as many rows as show above the keyboard. */
 const URGENT_ROWS = 5;
 
-export interface Slot<Hit> {
+interface Slot<Hit> {
   key: string;
   hit: Hit;
 }

@@ -1,9 +1,9 @@
+import { pause } from '@/lib/platform/pause';
+
 const SLICE_MS = 30;
 
 /** Work that can be interrupted. It yields the fraction that is done, where it knows it. */
 export type Work<Result> = Generator<number | undefined, Result, void>;
-
-export const letScreenAnswer = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 /** Runs long work in slices, so that the screen draws and answers in between. Short work never waits. */
 export async function inSlices<Result>(
@@ -16,7 +16,7 @@ export async function inSlices<Result>(
     if (step.done) return step.value;
     if (performance.now() - sliceStart < SLICE_MS) continue;
     if (step.value !== undefined) onProgress?.(step.value);
-    await letScreenAnswer();
+    await pause();
     sliceStart = performance.now();
   }
 }

@@ -4,11 +4,12 @@ import type { Collection } from '@/data/module';
 import { collectionNames, collections, type Records } from '@/data/registry';
 import { defaultSettings } from '@/data/settings/defaults';
 import { type Settings, settingsSchema } from '@/data/settings/schema';
+import { pause } from '@/lib/platform/pause';
 import { problemsOf } from '@/lib/validation/check';
 import { quickCheckOf } from '@/lib/validation/quickCheck';
 
 import { type Fields, isObject, parseJson } from '../json';
-import { inSlices, letScreenAnswer, type Work } from '../slices';
+import { inSlices, type Work } from '../slices';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, InvalidBackup, type Section } from './format';
 import { readLines } from './lines';
 import { normalizerOf, readInstant } from './normalize';
@@ -96,6 +97,6 @@ function* read(text: string): Work<Backup> {
 
 /** Checks every record of a backup file, and rejects with `InvalidBackup` at the first fault. */
 export async function readBackup(text: string, onProgress?: (fraction: number) => void): Promise<Backup> {
-  if (text.length > LONG_FILE) await letScreenAnswer();
+  if (text.length > LONG_FILE) await pause();
   return inSlices(read(text), onProgress);
 }
