@@ -1,5 +1,5 @@
 import { type ComponentPropsWithRef, type ReactNode, useState } from 'react';
-import { Keyboard, TextInput, type TextStyle } from 'react-native';
+import { Keyboard, Platform, TextInput, type TextStyle } from 'react-native';
 
 import { themedStyles, useTheme } from '@/theme/theme';
 import { radius, size, space, typography } from '@/theme/tokens';
@@ -8,6 +8,9 @@ import { Field } from './Field';
 import type { FieldProps } from './useForm';
 
 type InputProps = ComponentPropsWithRef<typeof TextInput>;
+
+/** iOS keeps the caret above the keyboard only in a text area that grows and does not scroll. */
+const AREAS_SCROLL = Platform.OS !== 'ios';
 
 // A browser needs telling to grow a text area. Phones do so unasked.
 const GROWS = { fieldSizing: 'content' } as TextStyle;
@@ -51,6 +54,7 @@ export function TextField({
         aria-label={label}
         value={value}
         onChangeText={onChange}
+        scrollEnabled={rest.multiline && AREAS_SCROLL}
         style={[styles.sunken, inWell && styles.raised, rest.multiline && styles.multiline]}
         {...rest}
       />
@@ -122,7 +126,7 @@ const useStyles = themedStyles(({ colors }) => ({
   raised: { backgroundColor: colors.card },
   multiline: {
     minHeight: 2 * size.target,
-    maxHeight: 4 * size.target,
+    maxHeight: AREAS_SCROLL ? 4 * size.target : undefined,
     paddingVertical: space.sm,
     verticalAlign: 'top',
   },

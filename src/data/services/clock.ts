@@ -6,7 +6,7 @@ import type { DeviceLocale } from '@/lib/i18n/locale';
 import { readDeviceLocale } from '@/lib/platform/deviceLocale';
 import type { Lifecycle } from '@/lib/platform/lifecycle';
 
-export interface Clock extends DeviceLocale {
+interface Clock extends DeviceLocale {
   today: Day;
   time: Time;
 }

@@ -2,17 +2,19 @@ import { outcomesOf } from '@/data/agenda/completions';
 import { defineCollection, defineModule, type SearchEntry } from '@/data/module';
 import { memoEach } from '@/lib/memo';
 
+import { describeSchedule } from './describe';
 import { alarmType, planOfReminder, reminderEditor, reminderType } from './plans';
 import { type Reminder, reminderSchema } from './schema';
 
 const title = { en: 'Reminders and alarms', tr: 'Hatırlatıcılar ve alarmlar' };
 
-const searchEntryOf = memoEach(({ id, kind, title: name, note }: Reminder): SearchEntry => ({
-  id,
-  glyph: kind,
-  title: name,
-  text: note,
-  href: reminderEditor(id),
+const searchEntryOf = memoEach((reminder: Reminder): SearchEntry => ({
+  id: reminder.id,
+  glyph: reminder.kind,
+  title: reminder.title,
+  text: reminder.note,
+  detail: (context) => describeSchedule(reminder, context),
+  href: reminderEditor(reminder.id),
 }));
 
 export const remindersModule = defineModule({
@@ -27,5 +29,6 @@ export const remindersModule = defineModule({
   ],
   plans: ({ reminders, completions }) =>
     reminders.map((reminder) => planOfReminder(reminder, outcomesOf(completions, reminder.id))),
-  searchEntries: ({ reminders }) => reminders.map((reminder) => searchEntryOf(reminder)),
+  // The newest first, since an old one of the same name is seldom the one looked for.
+  searchEntries: ({ reminders }) => reminders.map((reminder) => searchEntryOf(reminder)).reverse(),
 });

@@ -2,10 +2,11 @@ import type { Plan } from '@/data/agenda/plan';
 import { type AlertSource, findOpen, type PlannedAlert, rings, snoozedOccurrence } from '@/data/alerts/alert';
 import { useStore } from '@/data/storage/store';
 import { DAY_MS } from '@/lib/dates/days';
-import { messageOf } from '@/lib/errors';
+import { describeError } from '@/lib/describeError';
 import type { Notifier } from '@/lib/platform/notifier/notifier';
 import type { SystemAlarms } from '@/lib/platform/notifier/systemAlarms';
 
+import { currentContext } from '../context';
 import { currentSource, currentWording, dropSnoozes } from './record';
 import { stopRinging } from './ringing';
 import type { AlertStatus } from './status';
@@ -44,7 +45,7 @@ export function createPass({
       try {
         return await call();
       } catch (error) {
-        failure ??= messageOf(error);
+        failure ??= describeError(error, currentContext().locale.language);
         return undefined;
       }
     };
