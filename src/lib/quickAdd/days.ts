@@ -68,3 +68,10 @@ export function dayOf(meaning: Meaning, today: Day, from: Day = today): Day {
   if (namesDate) return nextDate(meaning, year ? `${year}-01-01` : earliest);
   return firstDayOfRule({ freq: monthWeek ? 'monthly' : 'weekly', weekdays, monthWeek }, earliest);
 }
+
+/** "The invoice of 12.03.2020" is about that day. In "Friday 12 January", if that is a Tuesday, one half is a slip. */
+export function canBeDue(meaning: Meaning, today: Day): boolean {
+  const { year, date, weekdays } = meaning;
+  if (year && dayOf(meaning, today) < today) return false;
+  return !date || !weekdays || weekdays.includes(weekdayOf(dayOf(meaning, today)));
+}

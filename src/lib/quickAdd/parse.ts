@@ -1,7 +1,7 @@
 import { localDay } from '@/lib/dates/wallClock';
 import { fold } from '@/lib/text/fold';
 
-import { dayOf } from './days';
+import { canBeDue } from './days';
 import { findPhrases, type Phrase } from './phrases';
 import { type Schedule, scheduleOf } from './schedule';
 import { supported, withoutRivals } from './support';
@@ -52,10 +52,10 @@ function understand(
   const wanted = supported(findPhrases(words, monthFirst)).filter(
     (phrase) => unwanted.length === 0 || !unwanted.includes(identity(typedText(words, phrase))),
   );
-  // "The invoice of 12.03.2020" is about that day, and not due on it.
   const repeats = wanted.some(({ kind }) => kind === 'repeat');
-  const isHistory = ({ meaning }: Phrase): boolean => !!meaning.year && dayOf(meaning, today) < today;
-  const phrases = withoutRivals(repeats ? wanted : wanted.filter((phrase) => !isHistory(phrase)));
+  const believed = (phrase: Phrase): Phrase =>
+    canBeDue(phrase.meaning, today) ? phrase : { ...phrase, kind: 'text' };
+  const phrases = withoutRivals(repeats ? wanted : wanted.map(believed));
   const isRequest = phrases.some(({ kind }) => kind === 'kind');
   return phrases.filter(({ kind }) => kind !== 'link' || isRequest);
 }

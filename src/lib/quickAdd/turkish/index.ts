@@ -30,11 +30,13 @@ export const turkish: Vocabulary = {
     owned: /[aeiu]s[iu](n[aeiu]|nd[ae]n?)?$/,
     /** The same after a consonant, where it looks like an object: "23 Nisan kostümü". */
     maybeOwned: /[^aeiouy][iu]$/,
+    /** Things that are named by their day, or by their time: "salı dersini", "8.15 trenine". */
+    attended: /^(ders|kurs|sinav|mac|nobet|ucus|seans|rezervasyon)[iu]n[iu]$/,
+    boarded: /^(tren|vapur|otobus|ucag|ucus|feribot|sefer|seans)[iu]n[aeiu]$/,
     /** "Almayı", "aramamı". */
     doing: /m[ae](y|m)[iu]$/,
     /** What a wait counts from, when that is not now: "yemekten", "yıkadıktan". */
-    afterWhat:
-      /^(yemek|ameliyat|kahvalti|asi|ilac|toplanti|ders|mac|sinav|randevu)[dt][ae]n$|[dt][iu]kt[ae]n$/,
+    afterWhat: /^(yemek|ameliyat|kahvalti|asi|ilac|toplanti|ders|sinav|randevu)[dt][ae]n$|[dt][iu]kt[ae]n$/,
   },
   falseFriends: /^(şal|uç|ön$|önd)/i,
 };

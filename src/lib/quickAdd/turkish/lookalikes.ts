@@ -9,16 +9,20 @@ export const lookalikes = {
     'kuruş|dolar|avro|adet|tane|paket|kişi|kişilik|bardak|kaşık|derece|ölçek|liralık|inç|puan',
     'damla|tablet|sayfa|soru|şınav|mekik|tur|bin|<minuteWord>',
   ),
-  event: anyOf(
-    'töreni|bayramı|tatili|planı|planını|programı|indirimi|stadı|bulvarı|parkı',
-    'dersini|kursunu|sınavını|maçını|nöbetini|uçuşunu|seansını',
-  ),
+  event: anyOf('töreni|bayramı|tatili|planı|planını|programı|indirimi|stadı|bulvarı|parkı'),
   holiday: anyOf('23 nisan', '19 mayıs', '30 ağustos', '29 ekim', '10 kasım'),
+  postponed: anyOf('ertele|ertelendi|kaydır|alındı'),
   or: anyOf('veya|yada', 'ya da'),
   meal: anyOf('yemeği|yemeğine|yemeğini|yemeğinde|yemeğinden'),
   text: {
     ...anyOf(
-      '<weekday>|<part>|<monthDay>|<weekend>|<workdays> <owned>|<event>',
+      '<weekday>|<part>|<monthDay>|<weekend>|<workdays> <owned>|<event>|<attended>',
+      '<dial> <boarded>',
+      '<calendarDay> tarihli',
+      '<day> -e <postponed>',
+      '<day> -den <day> -e al|<postponed>',
+      // A rule has one date a month.
+      'her ay -in? <dayInMonth> ve|ile <dayInMonth>',
       '<holiday> <maybeOwned>',
       '<weekday> namaz|pazar -i|-ine|-inde|-inden',
       '<part> namaz|ezan -i|-ine|-inde|-inden',
