@@ -1,4 +1,4 @@
-export interface Change<Item> {
+interface Change<Item> {
   /** Where the two lists first differ. */
   index: number;
   removed: Item[];

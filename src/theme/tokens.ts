@@ -56,8 +56,8 @@ export const size = {
   tabBar: 64,
   content: 720,
   dialog: 420,
-  /** Below this width, gutters narrow so that text keeps its room. */
-  narrowScreen: 360,
+  /** Below this width, gutters narrow so that text keeps its room and seven days fit a thumb each. */
+  narrowScreen: 375,
 } as const;
 
 export const motion = { pressedScale: 0.96, pressedOpacity: 0.6, entranceMs: 200 } as const;

@@ -66,7 +66,6 @@ const DOT = 5;
 const useStyles = themedStyles(({ colors }) => ({
   cell: {
     width: `${DAY_WIDTH_PERCENT}%`,
-    minWidth: 0,
     height: space.xxl,
     alignItems: 'center',
     justifyContent: 'flex-start',

@@ -26,7 +26,7 @@ function ModuleTile({ module }: { module: RegisteredModule }): ReactNode {
       <Slab style={styles.tile}>
         <View style={styles.top}>
           <Icon icon={glyphs[module.glyph]} tone="blue" />
-          <AppText variant={tile.figure.length > 6 ? 'subheading' : 'heading'} style={styles.figure}>
+          <AppText variant={tile.figure.length > 4 ? 'subheading' : 'heading'} style={styles.figure}>
             {tile.figure}
           </AppText>
         </View>
@@ -59,10 +59,11 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: space.md },
   top: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     minHeight: space.xl,
     marginBottom: space.sm,
   },
-  figure: { flex: 1, textAlign: 'right' },
+  figure: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });

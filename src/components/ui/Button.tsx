@@ -12,7 +12,7 @@ const TONES = { primary: 'onAccent', secondary: 'blue', link: 'blue', warning: '
   Tone
 >;
 
-export type ButtonKind = keyof typeof TONES;
+type ButtonKind = keyof typeof TONES;
 
 interface ButtonProps extends TouchableProps {
   label: string;

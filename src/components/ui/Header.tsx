@@ -36,10 +36,17 @@ export function Toolbar({ actions, onAdd }: ToolbarProps): ReactNode {
   );
 }
 
+/** A longer name, set large, would fill half a phone. */
+const LARGE_TITLE_LENGTH = 30;
+
 export function Title({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   return (
     <View>
-      <AppText variant="title" role="heading" aria-level={1}>
+      <AppText
+        variant={title.length > LARGE_TITLE_LENGTH ? 'subheading' : 'title'}
+        role="heading"
+        aria-level={1}
+      >
         {title}
       </AppText>
       {subtitle ? (

@@ -25,7 +25,16 @@ export function NoticeBar(): ReactNode {
           <AppText variant="label" tone="textSecond" numberOfLines={3} style={styles.message}>
             {notice.message}
           </AppText>
-          {notice.undo && <Button kind="link" label={t.undo} icon={Undo2} onPress={undoLast} testID="undo" />}
+          {notice.undo && (
+            <Button
+              kind="link"
+              label={t.undo}
+              icon={Undo2}
+              onPress={undoLast}
+              style={styles.undo}
+              testID="undo"
+            />
+          )}
         </View>
       )}
     </View>
@@ -46,5 +55,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow,
   },
+  undo: { maxWidth: '50%' },
   message: { flex: 1, marginVertical: space.sm },
 }));

@@ -42,19 +42,21 @@ export function Row(props: Props): ReactNode {
       {leading}
       <Touchable feedback="dim" onPress={props.onPress} style={styles.main}>
         {icon && <Icon icon={icon} tone={faded ? 'textThird' : 'blue'} />}
-        <View style={styles.texts}>
-          <AppText tone={faded ? 'textThird' : 'text'}>{title}</AppText>
-          {caption ? (
-            <AppText variant="caption" tone={captionTone} numberOfLines={3}>
-              {caption}
+        <View style={styles.body}>
+          <View style={styles.texts}>
+            <AppText tone={faded ? 'textThird' : 'text'}>{title}</AppText>
+            {caption ? (
+              <AppText variant="caption" tone={captionTone} numberOfLines={3}>
+                {caption}
+              </AppText>
+            ) : null}
+          </View>
+          {value ? (
+            <AppText variant="strong" tone={valueTone} style={styles.value}>
+              {value}
             </AppText>
           ) : null}
-        </View>
-        {value ? (
-          <AppText variant="strong" tone={valueTone} style={styles.value}>
-            {value}
-          </AppText>
-        ) : null}
+        </View>{' '}
       </Touchable>
       {trailing}
     </View>
@@ -64,6 +66,8 @@ export function Row(props: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-  texts: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  // A wide amount drops beneath the texts, and never breaks inside the number.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  texts: { flexGrow: 1, flexBasis: '50%' },
+  value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

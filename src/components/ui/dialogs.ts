@@ -12,7 +12,7 @@ export interface DialogOption<Value> {
   testID?: string;
 }
 
-export interface Question<Value> {
+interface Question<Value> {
   title: string;
   message?: string;
   options: readonly DialogOption<Value>[];

@@ -7,7 +7,7 @@ import type { Occurrence, Outcome, Plan } from './plan';
 
 export const STATUSES = ['done', 'skipped', 'missed'] as const;
 
-export type Status = (typeof STATUSES)[number];
+type Status = (typeof STATUSES)[number];
 
 export function statusOf({ outcome }: Occurrence): Status {
   if (!outcome) return 'missed';

@@ -73,7 +73,7 @@ export function todayAgenda(plans: readonly Plan[], today: Day): TodayAgenda {
   };
 }
 
-export interface TodaySummary {
+interface TodaySummary {
   due: number;
   overdue: number;
   /** How many of `timed` lie before the "now" line. Each counts as due and as overdue. */

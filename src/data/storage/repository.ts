@@ -19,7 +19,7 @@ import {
 
 type Layout = Record<string, readonly Chunk[]>;
 
-export interface Repository {
+interface Repository {
   /** Resolves with nothing on a fresh install. It writes nothing. */
   load(): Promise<State | undefined>;
   /** Stores all of the state, or rejects and leaves a whole one. Calls must not overlap. */

@@ -18,7 +18,7 @@ const DAY_PATTERNS = {
   shortMonth: { en: 'MMM', tr: 'MMM' },
 } satisfies Record<string, Localized>;
 
-export type DayStyle = keyof typeof DAY_PATTERNS;
+type DayStyle = keyof typeof DAY_PATTERNS;
 
 export function formatDay(day: Day, style: DayStyle, { language }: Locale): string {
   return moment
