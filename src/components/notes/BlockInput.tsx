@@ -1,5 +1,5 @@
 import { type ComponentProps, memo, type ReactNode } from 'react';
-import { type TextStyle, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Input } from '@/components/form/TextField';
 import { useTexts } from '@/components/hooks/context';
@@ -66,11 +66,9 @@ export const BlockInput = memo(function BlockInput(props: Props): ReactNode {
 });
 
 const TICK_MARGIN = (size.target - size.check) / 2;
-// A browser needs telling to grow a text area. Phones do so unasked.
-const GROWS = { fieldSizing: 'content' } as TextStyle;
 
 const useStyles = themedStyles(({ colors }) => ({
-  page: { ...GROWS, verticalAlign: 'top', outlineWidth: 0, outlineStyle: 'solid' },
+  page: { verticalAlign: 'top', outlineWidth: 0, outlineStyle: 'solid' },
   block: { flexDirection: 'row' },
   wholePage: { flexGrow: 1, minHeight: 2 * size.target },
   fill: { position: 'absolute', width: '100%', height: '100%' },

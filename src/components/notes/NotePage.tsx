@@ -11,11 +11,9 @@ import { blocksOf } from '@/data/modules/notes/checklist';
 import { typeIntoTitle } from '@/data/modules/notes/edits';
 import { isTitleTooLong, type NoteText } from '@/data/modules/notes/text';
 import { writeNote } from '@/data/modules/notes/writing';
+import { describeSchedule } from '@/data/modules/reminders/describe';
 import { reminderEditor } from '@/data/modules/reminders/plans';
 import { useStore } from '@/data/storage/store';
-import { formatWhen } from '@/lib/dates/format';
-import { plannedDay, plannedTime } from '@/lib/dates/wallClock';
-import { describeRepeat } from '@/lib/recurrence/describe';
 import { TITLE_LIMIT } from '@/lib/validation/fields';
 import { themedStyles } from '@/theme/theme';
 import { size, space, typography } from '@/theme/tokens';
@@ -31,21 +29,17 @@ const FIRST_BLOCKS = 20;
 const SHORT_TITLE = 50;
 
 function LinkedReminders({ id }: { id: string }): ReactNode {
-  const { today, locale } = useModuleContext();
+  const context = useModuleContext();
   const linked = useStore((state) => state.reminders).filter(({ sourceId }) => sourceId === id);
   if (linked.length === 0) return null;
   return (
     <ChipRow>
-      {linked.map(({ id: reminderId, kind, startAt, repeat }) => (
+      {linked.map((reminder) => (
         <Chip
-          key={reminderId}
-          icon={glyphs[kind]}
-          label={
-            repeat
-              ? describeRepeat(repeat, plannedDay(startAt), locale)
-              : formatWhen(plannedDay(startAt), plannedTime(startAt), today, locale)
-          }
-          onPress={() => router.push(reminderEditor(reminderId))}
+          key={reminder.id}
+          icon={glyphs[reminder.kind]}
+          label={describeSchedule(reminder, context)}
+          onPress={() => router.push(reminderEditor(reminder.id))}
           testID="note-reminder"
         />
       ))}
