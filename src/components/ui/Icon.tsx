@@ -8,6 +8,9 @@ import type { Tone } from './AppText';
 
 export type { LucideIcon };
 
+/** A browser would shrink it beside text that wraps. */
+const KEEPS_SIZE = { flexShrink: 0 };
+
 interface Props {
   icon: LucideIcon;
   tone?: Tone;
@@ -17,5 +20,7 @@ interface Props {
 
 export function Icon({ icon: Shape, tone = 'textThird', size: side = size.icon, filled }: Props): ReactNode {
   const color = useTheme().colors[tone];
-  return <Shape color={color} fill={filled ? color : 'none'} size={side} strokeWidth={1.9} />;
+  return (
+    <Shape color={color} fill={filled ? color : 'none'} size={side} strokeWidth={1.9} style={KEEPS_SIZE} />
+  );
 }

@@ -56,5 +56,5 @@ const useStyles = themedStyles(({ colors }) => ({
     boxShadow: shadow,
   },
   undo: { maxWidth: '50%' },
-  message: { flex: 1, marginVertical: space.sm },
+  message: { flex: 1, minWidth: 0, marginVertical: space.sm },
 }));

@@ -20,8 +20,11 @@ import type { Occurrence, Plan } from './plan';
 
 const NONE: readonly Occurrence[] = [];
 
+const byDay = ascending<Occurrence>(({ dueDay }) => dueDay);
+const byTime = ascending<Occurrence>(({ time }) => time ?? '24');
+
 /** Untimed items come after the timed ones of their day. */
-export const byDueTime = ascending<Occurrence>(({ dueDay, time }) => `${dueDay}T${time ?? '24'}`);
+export const byDueTime = (a: Occurrence, b: Occurrence): number => byDay(a, b) || byTime(a, b);
 
 export function occurrenceOn(plan: Plan, day: Day): Occurrence {
   const to = plan.moves?.find((move) => move.day === day)?.to;
