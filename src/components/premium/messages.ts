@@ -44,7 +44,7 @@ export const premiumMessages = defineMessages({
   tr: {
     title: 'Premium',
     caption: 'Bugün ekranındaki reklamı kaldırır. Diğer her şey ücretsizdir.',
-    banner: { label: 'Reklam', text: 'Premium ile reklamları kaldırın' },
+    banner: { label: 'Reklam', text: 'Premium ile reklamsız' },
     price: ({ price, period }) => `${price} / ${periodName(period, 'tr')}`,
     loadingPrice: 'Fiyat mağazadan alınıyor…',
     noPrice: 'Mağazaya ulaşıldığında fiyat burada görünecek.',
