@@ -4,27 +4,23 @@ import type { Collection } from '@/data/module';
 import { collectionNames, collections, type Records } from '@/data/registry';
 import { defaultSettings } from '@/data/settings/defaults';
 import { type Settings, settingsSchema } from '@/data/settings/schema';
-import { pause } from '@/lib/platform/pause';
 import { problemsOf } from '@/lib/validation/check';
 import { quickCheckOf } from '@/lib/validation/quickCheck';
 
 import { type Fields, isObject, parseJson } from '../json';
 import { inSlices, type Work } from '../slices';
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, InvalidBackup, type Section } from './format';
-import { readLines } from './lines';
 import { normalizerOf, readInstant } from './normalize';
 
 const RECORDS_PER_STEP = 50;
-/** In characters. Reading a longer file has already kept the screen waiting. */
-const LONG_FILE = 1_000_000;
 
-function* parse(fileText: string): Work<unknown> {
+function parse(fileText: string): unknown {
   // `trim` also takes a byte-order mark.
   const text = fileText.trim();
   if (text === '') throw new InvalidBackup({ kind: 'empty' });
   // Bytes that are not UTF-8 decode to U+FFFD. Our own files escape that character.
   if (text.includes('\uFFFD') || text.includes('\0')) throw new InvalidBackup({ kind: 'encoding' });
-  const file = (yield* readLines(text)) ?? parseJson(text);
+  const file = parseJson(text);
   if (file === undefined) throw new InvalidBackup({ kind: text.startsWith('{') ? 'cutOff' : 'notJson' });
   return file;
 }
@@ -90,13 +86,8 @@ function* readRecords(data: Fields): Work<Records> {
   return records as unknown as Records;
 }
 
-function* read(text: string): Work<Backup> {
-  const { createdAt, data } = readEnvelope(yield* parse(text));
-  return { createdAt, settings: readSettings(data), records: yield* readRecords(data) };
-}
-
 /** Checks every record of a backup file, and rejects with `InvalidBackup` at the first fault. */
 export async function readBackup(text: string, onProgress?: (fraction: number) => void): Promise<Backup> {
-  if (text.length > LONG_FILE) await pause();
-  return inSlices(read(text), onProgress);
+  const { createdAt, data } = readEnvelope(parse(text));
+  return { createdAt, settings: readSettings(data), records: await inSlices(readRecords(data), onProgress) };
 }
