@@ -56,7 +56,7 @@ export function Row(props: Props): ReactNode {
               {value}
             </AppText>
           ) : null}
-        </View>{' '}
+        </View>
       </Touchable>
       {trailing}
     </View>
