@@ -66,6 +66,8 @@ export interface Meaning {
   needs?: Need;
   /** Gives way to a phrase that runs on past it: "room 5", but "clean room 5 pm". */
   yields?: boolean;
+  /** Not read so at all when more of the title follows: "Friday week", but "Friday week review". */
+  final?: boolean;
   /** Words that are understood, and yet belong in the title. */
   keeps?: 'first' | 'all';
 }

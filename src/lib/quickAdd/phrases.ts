@@ -71,9 +71,12 @@ const byPreference = (a: Phrase, b: Phrase): number =>
 export function findPhrases(words: readonly Word[], monthFirst: boolean): Phrase[] {
   // Built at the first letter typed, and not at launch.
   grammars ??= [english, turkish].map(compileGrammar);
-  const all = grammars.flatMap((grammar) => readIn(grammar, words, monthFirst)).sort(byPreference);
+  const read = grammars.flatMap((grammar) => readIn(grammar, words, monthFirst)).sort(byPreference);
+  const sure = read.filter(({ kind, meaning }) => kind !== 'text' && !meaning.needs);
+  const all = read.filter(
+    ({ meaning, closes, end }) => !meaning.final || closes || sure.some(({ start }) => start === end),
+  );
   const texts = all.filter(({ kind, meaning }) => kind === 'text' && !meaning.yields);
-  const sure = all.filter(({ kind, meaning }) => kind !== 'text' && !meaning.needs);
 
   // "At 5" is no time when "5 kg" runs on past it.
   const isOverrun = ({ kind, start, end, meaning }: Phrase): boolean => {

@@ -87,7 +87,7 @@ export const dates = {
     'by|later tonight': { count: 0, unit: 'day', part: 'night' },
     'by|later? this <part>': { count: 0, unit: 'day' },
     'a week from|on <weekday>|<nearDay>': { weeksLater: 1 },
-    'on? <weekday> week': { weeksLater: 1, needs: 'closing' },
+    'on? <weekday> week': { weeksLater: 1, final: true },
     'starting|beginning|starts on|from? <day>|<looseDate>': { starts: true },
     'from <day>': { starts: true, needs: 'repeating' },
     'from|starting|beginning in|from? <monthName:month> <year>?': { starts: true, needs: 'repeating' },

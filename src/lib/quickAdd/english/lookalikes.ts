@@ -25,7 +25,6 @@ export const lookalikes = {
   text: {
     ...anyOf(
       '<digits> <word> <word>? <street>',
-      '<digits>? <monthName>|<weekday> <street>',
       '<ordinal> floor|street|avenue|ave|row|page|line|attempt|try|grade|shelf|door|edition|century',
       '7 -? eleven',
       'psalm|verse|score|ratio|scale <colonTime>',
@@ -71,6 +70,7 @@ export const lookalikes = {
       'fix|off|check|test|reset|cancel|disable|arm|buy|change|replace|install alarm',
       'alarm clock|system|code|battery|batteries|company|panel|sensor|engineer',
     ),
+    '<digits>? <monthName>|<weekday> <street>': { final: true },
     'set|keep the? thermostat|heating|boiler at <amount>': { yields: true },
     'the|my|our <digits> <monthName> <word>': { yields: true },
     'the|my|our <monthName> <digits>|<ordinal> <word>': { yields: true },

@@ -28,8 +28,6 @@ export const turkish: Vocabulary = {
   shapes: {
     /** The second noun of a compound: "cuma toplantısı", "gece lambasını". */
     owned: /[aeiu]s[iu](n[aeiu]|nd[ae]n?)?$/,
-    /** The same after a consonant, where it looks like an object: "23 Nisan kostümü". */
-    maybeOwned: /[^aeiouy][iu]$/,
     /** Things that are named by their day, or by their time: "salı dersini", "8.15 trenine". */
     attended: /^(ders|kurs|sinav|mac|nobet|ucus|seans|rezervasyon)[iu]n[iu]$/,
     boarded: /^(tren|vapur|otobus|ucag|ucus|feribot|sefer|seans)[iu]n[aeiu]$/,

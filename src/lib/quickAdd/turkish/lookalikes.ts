@@ -16,14 +16,15 @@ export const lookalikes = {
   meal: anyOf('yemeği|yemeğine|yemeğini|yemeğinde|yemeğinden'),
   text: {
     ...anyOf(
-      '<weekday>|<part>|<monthDay>|<weekend>|<workdays> <owned>|<event>|<attended>',
+      '<weekday>|<part>|<monthDay>|<weekend>|<workdays> <owned>|<event>',
+      '<weekday>|<monthDay> <attended>',
       '<dial> <boarded>',
       '<calendarDay> tarihli',
       '<day> -e <postponed>',
       '<day> -den <day> -e al|<postponed>',
       // A rule has one date a month.
       'her ay -in? <dayInMonth> ve|ile <dayInMonth>',
-      '<holiday> <maybeOwned>',
+      '<holiday> kostümü|kıyafeti|şiiri|ödevi|konseri|etkinliği|yürüyüşü|bayrağı|süsleri',
       '<weekday> namaz|pazar -i|-ine|-inde|-inden',
       '<part> namaz|ezan -i|-ine|-inde|-inden',
       'gece kremi|kremini|kulübü|sütü|nöbeti',

@@ -23,12 +23,12 @@ export const words = {
     salı: weekday(2),
     'çarşamba|çrş|çarş': weekday(3),
     'perşembe|prş|perş': weekday(4),
-    'cuma|cum': weekday(5),
+    cuma: weekday(5),
     'cumartesi|cmt|ctesi|cts': weekday(6),
     pzr: weekday(7),
   },
-  // "Pazar" is also the market.
-  weekday: { '<plainWeekday>': {}, pazar: weekday(7, 'beside') },
+  // "Pazar" is also the market, and "cum" is also Latin.
+  weekday: { '<plainWeekday>': {}, pazar: weekday(7, 'beside'), cum: weekday(5, 'beside') },
   monthName: counted(
     'ocak|oca şubat|şub mart nisan|nis mayıs haziran|haz temmuz|tem ağustos|ağu eylül|eyl ekim kasım aralık',
   ),
