@@ -1,6 +1,7 @@
-import { NO_OUTCOMES, outcomesOf } from '@/data/agenda/completions';
-import { nextOpen, occurrenceOn } from '@/data/agenda/occurrences';
+import { outcomesOf } from '@/data/agenda/completions';
+import { byDueTime, nextOpen, occurrenceOn } from '@/data/agenda/occurrences';
 import { type Occurrence, ON_TIME, type Outcomes, type Plan, type PlanType } from '@/data/agenda/plan';
+import type { Day } from '@/lib/dates/days';
 import { momentOf } from '@/lib/dates/wallClock';
 import { groupBy } from '@/lib/groups';
 import type { Language } from '@/lib/i18n/messages';
@@ -31,15 +32,13 @@ export interface BillState {
   id: string;
   bill: Bill;
   plan: Plan;
-  /** A plan for each unpaid date of an earlier schedule. */
-  reopened: readonly Plan[];
+  /** A plan for each date of an earlier schedule that `plan` does not show. */
+  strays: readonly Plan[];
   /** The earliest unpaid date. */
   next?: Occurrence;
   /** The latest paid or skipped date. */
   last?: Occurrence;
 }
-
-const DAILY = { freq: 'daily' } as const;
 
 function withFirstPayment({ paid, paidAt, dueDate }: Bill, completed: Outcomes): Outcomes {
   if (!paid) return completed;
@@ -47,7 +46,7 @@ function withFirstPayment({ paid, paidAt, dueDate }: Bill, completed: Outcomes):
 }
 
 function planOf(bill: Bill, outcomes: Outcomes, language: Language): Plan {
-  const { id, repeat, restartsOn } = bill;
+  const { id } = bill;
   return {
     id,
     type: billType,
@@ -57,24 +56,29 @@ function planOf(bill: Bill, outcomes: Outcomes, language: Language): Plan {
     title: bill.payee,
     detail: formatMoney(bill.amountMinor, bill.currency, language),
     ...seriesOf(bill),
-    // Only a series keeps its history, so a bill that no longer repeats is a series of one day.
-    ...(!repeat && restartsOn && { repeat: DAILY, endDate: restartsOn }),
     outcomes,
     alerts: ON_TIME,
   };
 }
 
+/** A series shows every settled date, and a single date only its own. */
+function strayDays(bill: Bill, outcomes: Outcomes): Day[] {
+  const unpaid = bill.reopenedDays?.filter((day) => !outcomes.has(day)) ?? [];
+  return (bill.repeat ? unpaid : [...unpaid, ...outcomes.keys()]).filter((day) => !isScheduled(bill, day));
+}
+
 function stateOf(bill: Bill, outcomes: Outcomes, language: Language): BillState {
-  const { id, reopenedDays = [] } = bill;
+  const { id } = bill;
   const plan = planOf(bill, outcomes, language);
-  const reopened = reopenedDays
-    .filter((day) => !outcomes.has(day) && !isScheduled(bill, day))
-    .sort()
-    .map((start) => ({ ...plan, id: `${id}/${start}`, start, repeat: undefined, outcomes: NO_OUTCOMES }));
-  const [earliest = plan] = reopened;
+  const strays = strayDays(bill, outcomes).map((start) => ({
+    ...plan,
+    id: `${id}/${start}`,
+    start,
+    repeat: undefined,
+  }));
+  const [next] = [plan, ...strays].flatMap((one) => nextOpen(one, one.start) ?? []).sort(byDueTime);
   const lastDay = outcomes.size > 0 ? [...outcomes.keys()].sort().at(-1) : undefined;
-  const last = lastDay ? occurrenceOn(plan, lastDay) : undefined;
-  return { id, bill, plan, reopened, next: nextOpen(earliest, earliest.start), last };
+  return { id, bill, plan, strays, next, last: lastDay ? occurrenceOn(plan, lastDay) : undefined };
 }
 
 /** A paid date shows what its expense says, whatever the bill's amount has become since. */
@@ -125,5 +129,5 @@ export const billStates = memoLast(
 
 export function billPlans(ledger: Ledger, language: Language): Plan[] {
   const states = billStates(ledger, language);
-  return states.map(({ plan }) => plan).concat(states.flatMap(({ reopened }) => reopened));
+  return states.map(({ plan }) => plan).concat(states.flatMap(({ strays }) => strays));
 }

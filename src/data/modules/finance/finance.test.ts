@@ -198,6 +198,25 @@ describe('editing a bill', () => {
     });
   });
 
+  test('a bill that stops repeating keeps a date that was paid ahead', () => {
+    startWith({ bills: [monthly] });
+    completeOccurrence(agendaUntil('2027-02-28').open[1]!, noonOn('2027-01-20'));
+    edit(schedule().withRule(undefined));
+    expect(agendaUntil('2027-12-31')).toMatchObject({
+      openDays: ['2027-01-31'],
+      settledDays: ['2027-02-28'],
+    });
+  });
+
+  test('a reopened date is not the next one while an earlier one is owed', () => {
+    startWith({ bills: [monthly] });
+    payOn('2027-01-31');
+    payOn('2027-02-28');
+    edit(schedule().withDay('2027-02-10'));
+    reopenOccurrence(agendaUntil('2027-02-28').settled.find(({ day }) => day === '2027-02-28')!);
+    expect(states()[0]?.next?.day).toBe('2027-02-10');
+  });
+
   test.each([
     [['rule'], ['2027-02-28', '2027-03-31']],
     [
