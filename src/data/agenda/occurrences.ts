@@ -1,13 +1,4 @@
-import {
-  addDays,
-  type Day,
-  earlierDay,
-  FIRST_DAY,
-  LAST_DAY,
-  laterDay,
-  toDay,
-  toDayNumber,
-} from '@/lib/dates/days';
+import { addDays, type Day, earlierDay, LAST_DAY, laterDay, toDay, toDayNumber } from '@/lib/dates/days';
 import { localDay, plannedDay, plannedTime } from '@/lib/dates/wallClock';
 import { memoEach } from '@/lib/memo';
 import { ascending } from '@/lib/order';
@@ -84,16 +75,17 @@ export function openBetween(plan: Plan, from: Day, to: Day, limit: number = Infi
   return start < from || start > to || plan.outcomes.has(start) ? NONE : [occurrenceOn(plan, start)];
 }
 
+/** Whether an outcome of this day still shows. A series whose first date moved keeps its history, unless it lapses. */
+export function isInHistory({ start, repeat, type, endDate = LAST_DAY }: Plan, day: Day): boolean {
+  return repeat ? day <= endDate && (day >= start || type.whenMissed !== 'lapse') : day === start;
+}
+
 /** Done and skipped occurrences, in no order. They stay when the rule later changes. */
 export function settledBetween(plan: Plan, from: Day, to: Day): readonly Occurrence[] {
   if (plan.outcomes.size === 0) return NONE;
-  const { start, repeat, moves, endDate = LAST_DAY } = plan;
-  // A series whose first date moved keeps its history. A span, such as a trip, does not.
-  const begin = repeat && plan.type.whenMissed !== 'lapse' ? FIRST_DAY : start;
-  const end = repeat ? endDate : start;
   const settled: Occurrence[] = [];
   for (const day of plan.outcomes.keys()) {
-    if (day < begin || day > end || (!moves && (day < from || day > to))) continue;
+    if ((!plan.moves && (day < from || day > to)) || !isInHistory(plan, day)) continue;
     const occurrence = occurrenceOn(plan, day);
     if (occurrence.dueDay >= from && occurrence.dueDay <= to) settled.push(occurrence);
   }

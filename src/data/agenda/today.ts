@@ -3,7 +3,7 @@ import { type Instant, momentOf, type Time } from '@/lib/dates/wallClock';
 import { memoEach, memoLast } from '@/lib/memo';
 
 import { type AgendaItem, firstTrackedDay, overdueItems } from './missed';
-import { byDueTime, occurrenceOn, openBetween } from './occurrences';
+import { byDueTime, isInHistory, occurrenceOn, openBetween } from './occurrences';
 import type { Occurrence, Plan } from './plan';
 
 export interface TodayAgenda {
@@ -33,8 +33,7 @@ function settledOn(plan: Plan, { day: today, begins, ends }: DaySpan): Occurrenc
   const settled: Occurrence[] = [];
   for (const [day, { doneAt }] of plan.outcomes) {
     const dueDay = plan.moves ? occurrenceOn(plan, day).dueDay : day;
-    const isOwn = plan.repeat !== undefined || day === plan.start;
-    if (isOwn && (dueDay === today || (doneAt >= begins && doneAt < ends)))
+    if ((dueDay === today || (doneAt >= begins && doneAt < ends)) && isInHistory(plan, day))
       settled.push(occurrenceOn(plan, day));
   }
   return settled;
