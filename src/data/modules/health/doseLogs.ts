@@ -18,8 +18,8 @@ export function outcomesByTime(logs: readonly DoseLog[]): Map<Time, Map<Day, Out
   const byTime = new Map<Time, Map<Day, Outcome>>();
   for (const log of logs) {
     const doneAt = log.takenAt ?? log.skippedAt;
-    if (!doneAt) continue;
-    const time = timeOf(log);
+    const time = plannedTime(log.scheduledAt);
+    if (!doneAt || !time) continue;
     const outcomes = byTime.get(time) ?? new Map<Day, Outcome>();
     byTime.set(time, outcomes.set(plannedDay(log.scheduledAt), { doneAt, skipped: !log.takenAt }));
   }

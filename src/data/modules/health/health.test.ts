@@ -73,6 +73,14 @@ describe('doses', () => {
     expect(stored().doseLogs).toEqual([expect.objectContaining({ takenAt: expect.any(String) })]);
   });
 
+  test('a restored log without a time makes no dose of its own', () => {
+    openOrganizer(`${TODAY}T10:00`, {
+      medications: [{ ...iron, times: ['08:00'] }],
+      doseLogs: [{ medicationId: 'iron', scheduledAt: TODAY, takenAt: `${TODAY}T08:00:00.000Z` }],
+    });
+    expect(calendarDay(TODAY).map(({ time }) => time)).toEqual(['08:00']);
+  });
+
   test('a paused medication keeps its history, and has no row or alert until it is resumed', () => {
     takeMedication(['08:00', '20:00']);
     take('08:00');

@@ -23,7 +23,7 @@ export const medicationSchema = object({
   active: flag(),
   /** The times that applied before each day on which they changed, oldest first. A pause has none. */
   earlierTimes: array(object({ before: day(), times: array(time()).defined() })).optional(),
-  /** Release 1.0.0 wrote this. It is kept, and nothing reads it. */
+  /** Part of format 1, and so kept. Nothing reads it. */
   trackedFrom: day().optional(),
 });
 
