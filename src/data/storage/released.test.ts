@@ -37,6 +37,13 @@ test('a version 1 backup restores whole', async () => {
   expect(await readBackup(backupV1)).toMatchObject({ settings: values.settings, records });
 });
 
+test('so does one with a series that ends on the day to which its first date was moved', async () => {
+  const moves = [{ day: '2027-01-04', to: '2027-01-02T19:00' }];
+  const reminders = [{ ...records.reminders[0], moves, endDate: '2027-01-02' }];
+  const text = JSON.stringify({ ...JSON.parse(backupV1), data: { reminders } });
+  expect(await readBackup(text)).toMatchObject({ records: { reminders } });
+});
+
 test('a backup of stored format 1 holds all that the release put in one', async () => {
   const released = JSON.parse(backupV1);
   const text = await writeBackup(await reloaded(releasedDisk()), new Date(released.createdAt));

@@ -50,9 +50,10 @@ export const instant = (): StringSchema<string> =>
     format: 'instant',
   });
 
-/** A day no earlier than the sibling field `startField`. */
-export function endDay(startField: string): StringSchema<string> {
+/** A day no earlier than the sibling field `startField`, unless the record has the field `waivedBy`. */
+export function endDay(startField: string, waivedBy?: string): StringSchema<string> {
   return day().test('endBeforeStart', problem('endBeforeStart'), (value: string | undefined, { parent }) => {
+    if (waivedBy && parent[waivedBy]) return true;
     const start: unknown = parent[startField];
     return value === undefined || typeof start !== 'string' || value >= plannedDay(start);
   });

@@ -22,7 +22,7 @@ import {
   switchAlarmOff,
   switchAlarmOn,
 } from './actions';
-import { draftAt, editScopes } from './draft';
+import { draftAt, editProblems, editScopes } from './draft';
 import { reminderSchema } from './schema';
 import { quickMoves } from './timing';
 
@@ -66,6 +66,28 @@ describe('editing a series', () => {
     expect(dots()).toEqual(SWIM_DAYS);
     expect(useStore.getState().completions).toHaveLength(2);
     expect(nextOpen(plansOn(TODAY)[0], TODAY).plan.title).toBe('Pool');
+  });
+
+  test('an end on the day to which an occurrence was moved keeps that occurrence', () => {
+    moveOccurrence(first(), '2027-03-22', '2027-03-20T19:00', NOW);
+    const edit = editOf('2027-03-22', { title: 'Last swim', endDate: '2027-03-20' });
+    expect(editProblems(edit)).toEqual({});
+    editReminder(edit, 'later', NOW);
+    expect(shownOn('2027-03-20')).toEqual(['Last swim 19:00']);
+    expect(dots()).toEqual([1, 3, 8, 10, 15, 17, 20]);
+  });
+
+  test('an occurrence that was moved past the end can be edited there, and not moved further', () => {
+    editReminder(editOf(TODAY, { endDate: TODAY }), 'all', NOW);
+    moveOccurrence(first(), TODAY, '2027-03-18T19:00', NOW);
+    expect(editProblems(editOf(TODAY, { title: 'Pool' }))).toEqual({});
+    expect(Object.keys(editProblems(editOf(TODAY, { startAt: '2027-03-19' })))).toEqual(['endDate']);
+  });
+
+  test('deleting this and later ones takes today’s tick off the dashboard too', () => {
+    completeOccurrence(agendaOn(TODAY).timed[0], NOW);
+    deleteReminder(first(), TODAY, 'later', NOW);
+    expect([agendaOn(TODAY).settled, shownOn(TODAY)]).toEqual([[], []]);
   });
 
   test('only this one leaves the rest alone', () => {

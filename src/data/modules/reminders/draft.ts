@@ -1,10 +1,11 @@
 import type { Occurrence } from '@/data/agenda/plan';
-import { type Day, LAST_DAY } from '@/lib/dates/days';
+import { type Day, earlierDay, LAST_DAY } from '@/lib/dates/days';
 import { plannedDay, plannedTime, toPlannedAt } from '@/lib/dates/wallClock';
 import { followingDate, spelledOut } from '@/lib/recurrence/anchor';
 import { seriesDays } from '@/lib/recurrence/series';
+import { problemsOf } from '@/lib/validation/check';
 
-import type { Reminder, ReminderDraft } from './schema';
+import { draftSchema, type Reminder, type ReminderDraft } from './schema';
 
 export type Scope = 'one' | 'later' | 'all';
 
@@ -41,6 +42,13 @@ export function changesOf({
     end: differs('endDate'),
     content: (['title', 'note', 'kind', 'keepReminding'] as const).some(differs),
   };
+}
+
+/** An occurrence that was moved past the series' end can still be edited where it is. */
+export function editProblems(edit: Edit): ReturnType<typeof problemsOf> {
+  const { day, after } = edit;
+  const startAt = changesOf(edit).date ? after.startAt : earlierDay(day, plannedDay(after.startAt));
+  return problemsOf(draftSchema, { ...after, startAt });
 }
 
 export function isFirstOccurrence({ startAt, repeat }: Reminder, day: Day): boolean {

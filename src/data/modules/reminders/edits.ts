@@ -1,7 +1,7 @@
 import type { Completion } from '@/data/agenda/completionSchema';
 import { type Patch, withoutRecords, withRecord } from '@/data/storage/records';
 import type { Records } from '@/data/registry';
-import { addDays, type Day, earlierDay, LAST_DAY } from '@/lib/dates/days';
+import { addDays, type Day, earlierDay, LAST_DAY, laterDay } from '@/lib/dates/days';
 import { localDay, type PlannedAt, plannedDay, plannedTime, toPlannedAt } from '@/lib/dates/wallClock';
 import { newId } from '@/lib/platform/ids';
 import { spelledOut } from '@/lib/recurrence/anchor';
@@ -84,10 +84,13 @@ function editedSeries(edit: Edit, start: Day, now: Date): Reminder {
   const { title, note, kind, keepReminding, endDate, repeat } = after;
   // Whoever sets a new time on an alarm expects it to ring, and a reminder has no switch at all.
   const switchesOn = reminder.off && (isRescheduled || changed.time || kind === 'reminder');
+  const firstDay = repeat && !changed.date ? start : shownDay;
   return {
     ...reminder,
-    ...{ title, note, kind, keepReminding, endDate },
-    startAt: repeat ? toPlannedAt(changed.date ? shownDay : start, time) : after.startAt,
+    ...{ title, note, kind, keepReminding },
+    startAt: repeat ? toPlannedAt(firstDay, time) : after.startAt,
+    // The editor compares the end with the day that an occurrence was moved to, which may lie before its place.
+    endDate: endDate && laterDay(endDate, firstDay),
     repeat: repeat && spelledOut(repeat, shownDay),
     moves: changed.date || changed.time ? reminder.moves?.filter((move) => move.day !== day) : reminder.moves,
     ...((isRescheduled || switchesOn) && { trackedFrom: localDay(now) }),

@@ -33,6 +33,8 @@ export const reminderSchema = draftSchema.shape({
   id: id(),
   createdAt: instant(),
   updatedAt: instant(),
+  /** In format 1, a series whose first date was moved earlier may end before that date. */
+  endDate: endDay('startAt', 'moves').optional(),
   off: flag().optional(),
   moves: array(object({ day: day(), to: plannedAt() })),
   pauses: array(object({ from: day(), until: endDay('from') })),
