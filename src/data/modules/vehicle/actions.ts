@@ -1,15 +1,17 @@
+import { saveRecord } from '@/data/storage/actions';
 import { findRecord, withRecord } from '@/data/storage/records';
 import { commit, useStore } from '@/data/storage/store';
 
-import { odometerAfter } from './readings';
+import { withReading } from './readings';
 import type { Maintenance } from './schema';
 
 export function saveMaintenance(record: Maintenance): void {
   const state = useStore.getState();
   const vehicle = findRecord(state, 'vehicles', record.vehicleId);
-  const moved = vehicle && { ...vehicle, odometerKm: odometerAfter(vehicle, state.maintenance, record) };
+  if (!vehicle) return saveRecord('maintenance', record);
+  const saved = withReading(vehicle, state.maintenance, record);
   commit({
-    ...withRecord(state, 'maintenance', record),
-    ...(moved && withRecord(state, 'vehicles', moved)),
+    ...withRecord(state, 'maintenance', saved.record),
+    ...withRecord(state, 'vehicles', saved.vehicle),
   });
 }

@@ -19,6 +19,8 @@ export const maintenanceSchema = object({
   type: title(),
   date: day(),
   odometerKm: kilometres.optional(),
+  /** What the odometer showed before this record's reading moved it on. */
+  movedFromKm: kilometres.optional(),
   costMinor: amount().optional(),
   currency: currency().optional(),
   nextDueDate: day().optional(),

@@ -83,12 +83,22 @@ test('a record’s reading moves the odometer on, and an older one never back', 
 });
 
 test('correcting a mistyped reading takes the odometer back, to no less than another record’s', () => {
-  startWith({ vehicles: [car], maintenance: [{ ...oil, odometerKm: 84200 }] });
+  startWith({ vehicles: [car], maintenance: [{ ...oil, odometerKm: 84500 }] });
   const readings = [849000, 84900, 80000].map((odometerKm) => {
     saveMaintenance({ ...oil, id: 'tyres', odometerKm });
     return stored().vehicles[0]?.odometerKm;
   });
-  expect(readings).toEqual([849000, 84900, 84200]);
+  expect(readings).toEqual([849000, 84900, 84500]);
+});
+
+test.each([
+  ['mistyped', [750000, 75000]],
+  ['first given as the present one', [car.odometerKm, 75000]],
+  ['mistyped and then left out', [750000, undefined]],
+])('an old reading that was %s leaves the odometer as it was entered', (_, readings) => {
+  startWith({ vehicles: [car] });
+  for (const odometerKm of readings) saveMaintenance({ ...oil, odometerKm });
+  expect(stored().vehicles).toEqual([car]);
 });
 
 test('a next service cannot lie before its record', () => {
