@@ -43,7 +43,7 @@ export interface SearchEntry {
   href: Href;
 }
 
-export interface Tile {
+interface Tile {
   figure: string;
   /** What the figure counts. */
   caption: string;

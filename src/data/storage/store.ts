@@ -16,7 +16,7 @@ export const initialDeviceState = {
   alerts: initialAlerts,
 };
 
-export type DeviceState = typeof initialDeviceState;
+type DeviceState = typeof initialDeviceState;
 
 /** Everything that is stored. Nothing in it is ever mutated, so identity tells what changed. */
 export type State = Records & DeviceState & { settings: Settings };

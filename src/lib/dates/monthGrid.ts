@@ -9,7 +9,7 @@ import {
   weekdayOf,
 } from './days';
 
-export interface MonthGrid {
+interface MonthGrid {
   /** The empty places in the first week. */
   lead: number;
   days: Day[];

@@ -2,6 +2,7 @@ import { boolean, type BooleanSchema, number, type NumberSchema, string, type St
 
 import { isDay } from '@/lib/dates/days';
 import { isPlannedAt, isTime, plannedDay } from '@/lib/dates/wallClock';
+import { isCurrency } from '@/lib/money/currencies';
 
 import { type Problem, problem } from './problems';
 
@@ -81,5 +82,4 @@ export const amount = (): NumberSchema<number> =>
     .min(1, problem('positive'))
     .max(AMOUNT_LIMIT, problem('amount'));
 
-export const currency = (): StringSchema<string> =>
-  checked(anyText(), problem('currency'), (value) => /^[A-Z]{3}$/.test(value));
+export const currency = (): StringSchema<string> => checked(anyText(), problem('currency'), isCurrency);
