@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { chooseBackup, expect, restore, sampleBackup, test } from './support/app';
+import { chooseBackup, expect, loseStoredNotes, restore, sampleBackup, test } from './support/app';
 
 const NOTES = JSON.parse(sampleBackup).data.notes.length;
 
@@ -63,14 +63,7 @@ test('a second tab waits until the first has closed', async ({ page, context }) 
 });
 
 test('damaged data opens recovery, which exports the rest and restores a backup', async ({ page }) => {
-  await page.evaluate(async () => {
-    const opening = indexedDB.open('daily-organizer');
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const transaction = opening.result.transaction('values', 'readwrite');
-    transaction.objectStore('values').delete(IDBKeyRange.bound('chunk:notes:', 'chunk:notes;'));
-    await new Promise((resolve) => (transaction.oncomplete = resolve));
-  });
-  await page.reload();
+  await loseStoredNotes(page);
   await page.getByTestId('recovery-open').click();
   await expect(page.getByTestId('recovery-damaged')).toContainText('missing from: Notes.');
   const { data } = JSON.parse(await download(page, 'recovery-export'));

@@ -6,7 +6,22 @@ test('acceptance check 1: a fresh install is empty', async ({ page }) => {
   await expect(page.getByText('Nothing planned today')).toBeVisible();
   await expectSummary(page, 0, 0);
   await expectDots(page, []);
-  for (const route of ['/reminders', '/notes', '/finance', '/health', '/shopping']) {
+  for (const route of [
+    '/reminders',
+    '/notes',
+    '/finance',
+    '/finance?tab=transactions',
+    '/finance?tab=debts',
+    '/health',
+    '/health?tab=appointments',
+    '/vehicle',
+    '/shopping',
+    '/subscriptions',
+    '/pets-plants',
+    '/womens-health',
+    '/special-days',
+    '/special-days?tab=trips',
+  ]) {
     await page.goto(route);
     await expect(page.getByTestId('empty-state')).toBeVisible();
   }

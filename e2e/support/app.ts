@@ -43,6 +43,18 @@ export async function restore(page: Page, text: string) {
   await page.getByTestId('restore-done').waitFor();
 }
 
+/** Damages the storage, and starts the app on it. */
+export async function loseStoredNotes(page: Page) {
+  await page.evaluate(async () => {
+    const opening = indexedDB.open('daily-organizer');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const transaction = opening.result.transaction('values', 'readwrite');
+    transaction.objectStore('values').delete(IDBKeyRange.bound('chunk:notes:', 'chunk:notes;'));
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  });
+  await page.reload();
+}
+
 /** Opens an editor's date or time row if it is closed, and types into its input. */
 export async function pick(page: Page, field: string, value: string) {
   const row = page.getByTestId(`field-${field}`);

@@ -24,11 +24,14 @@ function useReducesMotion(): boolean {
 export function ThemeProvider({ choice, children }: Props): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;
-  const gutter = useWindowDimensions().width < size.narrowScreen ? space.md : space.lg;
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = width / fontScale < size.crampedScreen;
+  const roomyGutter = width < size.narrowScreen ? space.md : space.lg;
+  const gutter = isCramped ? space.md - space.xs : roomyGutter;
   const reducesMotion = useReducesMotion();
   const theme = useMemo(
-    (): Theme => ({ scheme, colors: palettes[scheme], gutter, reducesMotion }),
-    [scheme, gutter, reducesMotion],
+    (): Theme => ({ scheme, colors: palettes[scheme], gutter, isCramped, reducesMotion }),
+    [scheme, gutter, isCramped, reducesMotion],
   );
 
   useEffect(() => applyAppearance(choice), [choice]);

@@ -10,6 +10,8 @@ export interface Theme {
   colors: Colors;
   /** The screen's side margin, and a card's padding. */
   gutter: number;
+  /** Text is so large for the screen that what stood side by side is stacked. */
+  isCramped: boolean;
   reducesMotion: boolean;
 }
 
@@ -17,6 +19,7 @@ export const ThemeContext = createContext<Theme>({
   scheme: 'light',
   colors: palettes.light,
   gutter: space.lg,
+  isCramped: false,
   reducesMotion: false,
 });
 

@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale, useTexts } from '@/components/hooks/context';
@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Sunlight } from '@/components/ui/Sunlight';
 import { Button } from '@/components/ui/Button';
 import { IconWell } from '@/components/ui/EmptyState';
+import { takeFocus } from '@/components/ui/focus';
 import type { Occurrence } from '@/data/agenda/plan';
 import { alertMessages } from '@/data/alerts/messages';
 import { dismiss, snooze } from '@/data/services/alerts/ringing';
@@ -38,6 +39,8 @@ export function RingingScreen({ occurrence, waiting }: Props): ReactNode {
   const { snoozeFor } = useTexts(alertScreenMessages);
   const { snoozeMinutes, untimedAlertTime } = useStore((state) => state.settings);
   const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height && height < size.content;
   const time = formatTime(occurrence.time ?? untimedAlertTime, useLocale());
   const { title } = occurrence.plan;
   const label = caption(t.alarm, time, title);
@@ -65,6 +68,7 @@ export function RingingScreen({ occurrence, waiting }: Props): ReactNode {
 
   return (
     <View
+      ref={takeFocus}
       role="alertdialog"
       aria-modal
       aria-label={label}
@@ -72,8 +76,14 @@ export function RingingScreen({ occurrence, waiting }: Props): ReactNode {
       testID="alarm-ringing"
     >
       <Sunlight />
-      <View style={[styles.column, { paddingTop: top + space.lg, paddingBottom: bottom + space.xl }]}>
-        <ScrollView contentContainerStyle={styles.subject} tabIndex={0}>
+      <View
+        style={[
+          styles.column,
+          isLandscape && styles.sideBySide,
+          { paddingTop: top + space.lg, paddingBottom: bottom + space.xl },
+        ]}
+      >
+        <ScrollView style={styles.half} contentContainerStyle={styles.subject} tabIndex={0}>
           <IconWell icon={AlarmClock} />
           <AppText variant="display" centered>
             {time}
@@ -89,19 +99,21 @@ export function RingingScreen({ occurrence, waiting }: Props): ReactNode {
             {title}
           </AppText>
         </ScrollView>
-        <Button
-          kind="secondary"
-          label={snoozeFor(snoozeMinutes)}
-          onPress={() => answer(snooze)}
-          style={styles.button}
-          testID="alarm-snooze"
-        />
-        <Button
-          label={t.dismiss}
-          onPress={() => answer(dismiss)}
-          style={styles.button}
-          testID="alarm-dismiss"
-        />
+        <View style={[styles.answers, isLandscape && styles.half]}>
+          <Button
+            kind="secondary"
+            label={snoozeFor(snoozeMinutes)}
+            onPress={() => answer(snooze)}
+            style={styles.button}
+            testID="alarm-snooze"
+          />
+          <Button
+            label={t.dismiss}
+            onPress={() => answer(dismiss)}
+            style={styles.button}
+            testID="alarm-dismiss"
+          />
+        </View>
       </View>
     </View>
   );
@@ -116,6 +128,10 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.lg,
   },
+  // Stacked, the buttons would leave a phone on its side no room for the title.
+  sideBySide: { flexDirection: 'row', maxWidth: size.content },
+  half: { flex: 1 },
+  answers: { justifyContent: 'center', gap: space.md },
   subject: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
   title: { alignSelf: 'stretch' },
   button: { minHeight: size.button + space.lg },

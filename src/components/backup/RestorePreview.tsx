@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocale, useTexts } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
@@ -16,6 +16,7 @@ import { formatDay, formatTime } from '@/lib/dates/format';
 import { localDay, localTime } from '@/lib/dates/wallClock';
 import { commonMessages } from '@/lib/i18n/common';
 import type { Language } from '@/lib/i18n/messages';
+import { themedStyles } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 
 import { backupMessages } from './messages';
@@ -49,6 +50,7 @@ interface CountsProps {
 }
 
 function Counts({ label, inBackup, present, variant, testID }: CountsProps): ReactNode {
+  const styles = useStyles();
   const t = useTexts(backupMessages);
   const { language } = useLocale();
   return (
@@ -73,6 +75,7 @@ function Counts({ label, inBackup, present, variant, testID }: CountsProps): Rea
 }
 
 export function RestorePreview({ backup, salvaged }: { backup: Backup; salvaged?: State }): ReactNode {
+  const styles = useStyles();
   const t = useTexts(backupMessages);
   const common = useTexts(commonMessages);
   const locale = useLocale();
@@ -84,7 +87,7 @@ export function RestorePreview({ backup, salvaged }: { backup: Backup; salvaged?
   return (
     <SettingsCard title={t.previewTitle} caption={t.madeAt(when)}>
       <View style={styles.table} testID="restore-preview">
-        <View aria-hidden style={[styles.row, styles.headings]}>
+        <View aria-hidden style={styles.row}>
           {[t.inBackup, t.present].map((heading) => (
             <AppText key={heading} variant="caption" tone="textSecond" style={styles.count}>
               {heading}
@@ -118,10 +121,15 @@ export function RestorePreview({ backup, salvaged }: { backup: Backup; salvaged?
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ isCramped }) => ({
   table: { gap: space.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  headings: { justifyContent: 'flex-end' },
-  label: { flex: 1, minWidth: 0 },
-  count: { minWidth: '20%', textAlign: 'right', fontVariant: ['tabular-nums'] },
-});
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  label: { flexGrow: 1, flexBasis: isCramped ? '100%' : 0, minWidth: 0 },
+  count: { minWidth: isCramped ? '45%' : '20%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+}));

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTexts } from '@/components/hooks/context';
 import { Banner } from '@/components/ui/Banner';
@@ -6,6 +7,7 @@ import { reportFailure } from '@/data/services/notices';
 import { flushStore, useStorageStatus } from '@/data/storage/persistence';
 import { commonMessages } from '@/lib/i18n/common';
 import { warnBeforeUnload } from '@/lib/platform/unload';
+import { space } from '@/theme/tokens';
 
 import { storageMessages } from './messages';
 
@@ -14,9 +16,15 @@ function UnsavedBanner(): ReactNode {
   const common = useTexts(commonMessages);
   useEffect(() => warnBeforeUnload(), []);
   const action = { label: common.tryAgain, onPress: () => flushStore().catch(reportFailure) };
-  return <Banner message={t.unsaved} action={action} testID="storage-banner" />;
+  return (
+    <View style={styles.margin}>
+      <Banner message={t.unsaved} action={action} testID="storage-banner" />
+    </View>
+  );
 }
 
 export function StorageBanner(): ReactNode {
   return useStorageStatus((status) => status.failure !== undefined) && <UnsavedBanner />;
 }
+
+const styles = StyleSheet.create({ margin: { marginTop: space.sm } });

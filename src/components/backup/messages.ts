@@ -79,7 +79,7 @@ export const backupMessages = defineMessages({
     erase: 'Tüm verileri sil',
     eraseQuestion: 'Tüm veriler silinsin mi?',
     eraseHint:
-      'Tüm kayıtlarınız, tercihleriniz ve otomatik yedekler bu cihazdan silinir. Bu işlem geri alınamaz. Uygulama kilidi ve Premium korunur.',
+      'Tüm kayıtlarınız, ayarlarınız ve otomatik yedekleriniz bu cihazdan silinir. Bu işlem geri alınamaz. Uygulama kilidi ve Premium korunur.',
     working: {
       create: 'Yedek oluşturuluyor…',
       check: 'Dosya inceleniyor…',

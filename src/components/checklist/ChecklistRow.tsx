@@ -42,7 +42,7 @@ export function ChecklistRow({ text, detail, checked, onToggle, trailing, testID
         innerIconStyle={!checked && styles.ring}
         iconComponent={checked ? <Icon icon={Check} tone="onAccent" size={size.smallIcon + 2} /> : <View />}
         textComponent={
-          <>
+          <View style={styles.texts}>
             <AppText tone={checked ? 'textThird' : 'text'} struck={checked} style={styles.text}>
               {text}
             </AppText>
@@ -51,7 +51,7 @@ export function ChecklistRow({ text, detail, checked, onToggle, trailing, testID
                 {detail}
               </AppText>
             ) : null}
-          </>
+          </View>
         }
         style={styles.target}
       />
@@ -60,10 +60,11 @@ export function ChecklistRow({ text, detail, checked, onToggle, trailing, testID
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isCramped }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  target: { flex: 1, gap: space.md, paddingVertical: space.sm },
+  target: { flex: 1, gap: isCramped ? space.sm : space.md, paddingVertical: space.sm },
   ring: { borderWidth: 1.5, borderColor: colors.textThird },
-  text: { flex: 1, minWidth: 0 },
-  detail: { maxWidth: '35%', textAlign: 'right' },
+  texts: { flex: 1, ...(!isCramped && { flexDirection: 'row', alignItems: 'center', gap: space.md }) },
+  text: isCramped ? {} : { flex: 1, minWidth: 0 },
+  detail: isCramped ? {} : { maxWidth: '35%', textAlign: 'right' },
 }));

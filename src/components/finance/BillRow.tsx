@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +18,7 @@ import { formatRelativeDay } from '@/lib/dates/format';
 import { localDay } from '@/lib/dates/wallClock';
 import { caption } from '@/lib/i18n/messages';
 import { describeRepeat } from '@/lib/recurrence/describe';
+import { themedStyles } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 
 import { financeMessages } from './messages';
@@ -49,6 +50,7 @@ function BillAction({ line: { occurrence, isHeld }, onPay }: Props): ReactNode {
 }
 
 export function BillRow({ line, onPay }: Props): ReactNode {
+  const styles = useStyles();
   const t = useTexts(financeMessages);
   const agenda = useTexts(agendaMessages);
   const { today, locale } = useModuleContext();
@@ -83,11 +85,11 @@ export function BillRow({ line, onPay }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ isCramped }) => ({
   // An amount that does not fit beside the texts drops beneath them, and so never breaks.
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  texts: { flexGrow: 1, flexBasis: '50%' },
-  end: { maxWidth: '100%', alignItems: 'flex-end', marginLeft: 'auto', paddingTop: space.md },
+  texts: { flexGrow: 1, flexBasis: isCramped ? '100%' : '50%' },
+  end: { maxWidth: '100%', alignItems: 'flex-end', marginLeft: 'auto', paddingTop: isCramped ? 0 : space.md },
   // The action's target is taller than its text, so the amount may sit in its upper margin.
   amount: { maxWidth: '100%', marginBottom: -space.sm, textAlign: 'right', fontVariant: ['tabular-nums'] },
-});
+}));

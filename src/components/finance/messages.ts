@@ -67,7 +67,7 @@ export const financeMessages = defineMessages({
     markUnpaidMessage: 'Bu ödeme için kaydedilen gider silinir.',
     paidOn: (date) => `Ödendi: ${date}`,
     paidOnce:
-      'Bu fatura ödendi; tutarı değiştirirseniz gideri de düzeltilir. Yeniden gelecekse bir tekrar seçin.',
+      'Bu fatura ödendi; tutarı değiştirirseniz ilgili gider de güncellenir. Yeniden gelecekse tekrar sıklığını seçin.',
     transaction: 'İşlem',
     type: 'Tür',
     types: { expense: 'Gider', income: 'Gelir' },
@@ -86,7 +86,7 @@ export const financeMessages = defineMessages({
     incomeAndExpense: 'Gelir ve gider',
     balance: 'Fark',
     byCategory: 'Kategorilere göre gider',
-    rest: 'Kalanlar',
+    rest: 'Geri kalanı',
     percent: (value) => (value < 1 ? '<%1' : `%${value}`),
     noExpenses: 'Seçilen ayda gider yok.',
     nothingTitle: 'Henüz gösterilecek işlem yok',

@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { AlertsBanner } from '@/components/alerts/AlertsBanner';
@@ -48,6 +48,7 @@ export function EditorFrame<Values>({
   const common = useTexts(commonMessages);
   // A second tap on Save must not save twice.
   const isFinishing = useRef(false);
+  const [refusals, setRefusals] = useState(0);
   useDiscardGuard(form.key);
 
   const finish = async (action: () => Outcome): Promise<boolean> => {
@@ -72,7 +73,8 @@ export function EditorFrame<Values>({
 
   const save = async (): Promise<void> => {
     const values = form.submit();
-    if (values && (await finish(() => onSave(values))) && alerts) await askForAlertPermission();
+    if (!values) setRefusals(refusals + 1);
+    else if ((await finish(() => onSave(values))) && alerts) await askForAlertPermission();
   };
 
   const firstError = Object.values(form.errors)[0];
@@ -100,7 +102,7 @@ export function EditorFrame<Values>({
   );
 
   return (
-    <Sheet title={title} footer={footer}>
+    <Sheet title={title} footer={footer} refusals={refusals}>
       {alerts && <AlertsBanner />}
       {children}
     </Sheet>

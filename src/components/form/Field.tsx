@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,6 +6,7 @@ import { type Choice, Choices } from '@/components/ui/Chip';
 import { announce } from '@/lib/platform/accessibility';
 import { space } from '@/theme/tokens';
 
+import { FaultContext } from './FieldScroller';
 import type { FieldProps } from './useForm';
 
 export function FieldError({ error, announced }: { error?: string; announced?: boolean }): ReactNode {
@@ -30,8 +31,9 @@ export function Field({
   error?: string;
   children: ReactNode;
 }): ReactNode {
+  const markFault = use(FaultContext);
   return (
-    <View style={styles.field}>
+    <View ref={error ? markFault : undefined} style={styles.field}>
       {label ? (
         <AppText variant="label" tone="textSecond">
           {label}

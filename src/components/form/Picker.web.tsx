@@ -13,6 +13,7 @@ export function Picker({ mode, label, value = '', onChange, testID }: PickerProp
   const [unfinished, setUnfinished] = useState<string>();
   const style: CSSProperties = {
     boxSizing: 'border-box',
+    maxWidth: '100%',
     minHeight: size.target,
     padding: `0 ${space.md}px`,
     border: `1px solid ${colors.hairline}`,

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTexts } from '@/components/hooks/context';
 import { goBack } from '@/components/hooks/navigation';
@@ -17,6 +17,7 @@ import { commonMessages } from '@/lib/i18n/common';
 import { interceptBackKey } from '@/lib/platform/backKey';
 import { space } from '@/theme/tokens';
 
+import { FieldScroller } from './FieldScroller';
 import { formMessages } from './messages';
 
 interface Props {
@@ -25,11 +26,13 @@ interface Props {
   footer?: ReactNode;
   /** The children are a virtualised list, which scrolls by itself. */
   isList?: boolean;
+  /** Each rise scrolls to the first field that shows an error. */
+  refusals?: number;
   children: ReactNode;
 }
 
 /** The frame of a route that lies over the screen before it. Such a route's file name ends in `edit`. */
-export function Sheet({ title, footer, isList, children }: Props): ReactNode {
+export function Sheet({ title, footer, isList, refusals = 0, children }: Props): ReactNode {
   const layout = useLayout();
   const t = useTexts(commonMessages);
   const isFocused = useIsFocused();
@@ -44,17 +47,7 @@ export function Sheet({ title, footer, isList, children }: Props): ReactNode {
         </AppText>
         <IconButton icon={X} label={t.close} onPress={goBack} edge testID="editor-close" />
       </View>
-      {isList ? (
-        children
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={[layout.column, layout.stack, layout.scrollEnds]}
-        >
-          {children}
-        </ScrollView>
-      )}
+      {isList ? children : <FieldScroller refusals={refusals}>{children}</FieldScroller>}
       <View style={[layout.column, styles.footer]}>
         {isFocused && <NoticeBar />}
         {footer}

@@ -1,6 +1,7 @@
 import { type ComponentPropsWithRef, type ReactNode, useState } from 'react';
 import { Keyboard, Platform, TextInput, type TextStyle } from 'react-native';
 
+import { SCALE_LIMITS } from '@/components/ui/AppText';
 import { themedStyles, useTheme } from '@/theme/theme';
 import { radius, size, space, typography } from '@/theme/tokens';
 
@@ -52,6 +53,7 @@ export function TextField({
     <Field label={label} error={error}>
       <Input
         aria-label={label}
+        aria-invalid={error !== undefined}
         value={value}
         onChangeText={onChange}
         scrollEnabled={rest.multiline && AREAS_SCROLL}
@@ -70,7 +72,9 @@ export function TitleField({ label, value = '', onChange, error, ...rest }: Text
     <Field error={error}>
       <Input
         aria-label={label}
+        aria-invalid={error !== undefined}
         placeholder={label}
+        maxFontSizeMultiplier={SCALE_LIMITS.titleField}
         value={value}
         onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
         multiline

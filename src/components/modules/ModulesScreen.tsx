@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useModuleContext, useTexts } from '@/components/hooks/context';
 import { shellMessages } from '@/components/shell/messages';
@@ -14,15 +14,22 @@ import { Touchable } from '@/components/ui/Touchable';
 import { moduleTile } from '@/data/derived';
 import { modules, type RegisteredModule } from '@/data/registry';
 import { useStore } from '@/data/storage/store';
+import { themedStyles } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 
 function ModuleTile({ module }: { module: RegisteredModule }): ReactNode {
+  const styles = useStyles();
   const context = useModuleContext();
   const title = useTexts(module.title);
   const tile = useStore((state) => moduleTile(module, state, context));
   if (!tile) return null;
   return (
-    <Touchable onPress={() => router.push(module.href)} style={styles.cell} testID={`module-${module.name}`}>
+    <Touchable
+      aria-label={`${title}: ${tile.figure} ${tile.caption}`}
+      onPress={() => router.push(module.href)}
+      style={styles.cell}
+      testID={`module-${module.name}`}
+    >
       <Slab style={styles.tile}>
         <View style={styles.top}>
           <Icon icon={glyphs[module.glyph]} tone="blue" />
@@ -40,6 +47,7 @@ function ModuleTile({ module }: { module: RegisteredModule }): ReactNode {
 }
 
 export function ModulesScreen(): ReactNode {
+  const styles = useStyles();
   const t = useTexts(shellMessages);
   return (
     <ScrollScreen inTabs>
@@ -53,9 +61,9 @@ export function ModulesScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ isCramped }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.sm },
-  cell: { width: '50%', padding: space.sm },
+  cell: { width: isCramped ? '100%' : '50%', padding: space.sm },
   tile: { flexGrow: 1, padding: space.md },
   top: {
     flexDirection: 'row',
@@ -66,4 +74,4 @@ const styles = StyleSheet.create({
     marginBottom: space.sm,
   },
   figure: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
-});
+}));

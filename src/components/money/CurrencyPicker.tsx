@@ -14,10 +14,11 @@ const COMMON: readonly Currency[] = ['TRY', 'USD', 'EUR', 'GBP'];
 interface Props {
   value: Currency;
   onChange(currency: Currency): void;
+  inWell?: boolean;
 }
 
 /** The likely currencies as chips, and a field for any other. */
-export function CurrencyPicker({ value, onChange }: Props): ReactNode {
+export function CurrencyPicker({ value, onChange, inWell }: Props): ReactNode {
   const t = useTexts(moneyMessages);
   const { currency: home, locale } = useModuleContext();
   const device = useClock((clock) => clock.currency);
@@ -39,6 +40,7 @@ export function CurrencyPicker({ value, onChange }: Props): ReactNode {
       <TextField
         label={t.currencyCode}
         placeholder="CHF"
+        inWell={inWell}
         autoCapitalize="characters"
         autoCorrect={false}
         value={typed}

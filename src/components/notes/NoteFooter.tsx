@@ -10,6 +10,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { useLayout } from '@/components/ui/layout';
 import { formatInstant } from '@/lib/dates/format';
 import { BODY_LIMIT, characterCount } from '@/lib/validation/fields';
+import { useTheme } from '@/theme/theme';
 
 import { notesMessages } from './messages';
 import type { BodyEditor } from './useBodyEditor';
@@ -44,16 +45,20 @@ export function NoteFooter({ editor, body, updatedAt }: Props): ReactNode {
   const layout = useLayout();
   const t = useTexts(notesMessages);
   const hasKeyboard = useKeyboardCover() > 0;
+  const { isCramped } = useTheme();
+  const checklist = {
+    icon: ListChecks,
+    label: t.checklist,
+    onPress: () => editor.toggleChecklist(),
+    testID: 'note-checklist',
+  };
   return (
     <View style={layout.row}>
-      <Button
-        kind="link"
-        icon={ListChecks}
-        label={t.checklist}
-        onPress={() => editor.toggleChecklist()}
-        style={styles.checklist}
-        testID="note-checklist"
-      />
+      {isCramped ? (
+        <IconButton tone="blue" {...checklist} />
+      ) : (
+        <Button kind="link" style={layout.shrink} {...checklist} />
+      )}
       <Status body={body} updatedAt={updatedAt} />
       {hasKeyboard && <IconButton icon={KeyboardOff} label={t.hideKeyboard} onPress={Keyboard.dismiss} />}
     </View>
@@ -61,6 +66,5 @@ export function NoteFooter({ editor, body, updatedAt }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  checklist: { flexShrink: 1 },
   status: { flex: 1, textAlign: 'right' },
 });

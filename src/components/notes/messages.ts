@@ -70,7 +70,7 @@ export const notesMessages = defineMessages({
     share: 'Paylaş',
     copied: 'Not kopyalandı. İstediğiniz yere yapıştırabilirsiniz.',
     remindMe: 'Bana hatırlat',
-    revert: 'Açtığınız andaki hâline döndür',
+    revert: 'Değişiklikleri geri al',
     titleField: 'Başlık',
     bodyField: 'Not metni',
     bodyHint: 'Yazmaya başlayın',

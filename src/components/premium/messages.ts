@@ -43,7 +43,7 @@ export const premiumMessages = defineMessages({
   },
   tr: {
     title: 'Premium',
-    caption: 'Bugün ekranındaki reklamı kaldırır. Diğer her şey ücretsizdir.',
+    caption: '“Bugün” ekranındaki reklamı kaldırır. Diğer her şey ücretsizdir.',
     banner: { label: 'Reklam', text: 'Premium ile reklamsız' },
     price: ({ price, period }) => `${price} / ${periodName(period, 'tr')}`,
     loadingPrice: 'Fiyat mağazadan alınıyor…',

@@ -13,7 +13,7 @@ export const quickAddMessages = defineMessages({
     label: 'Hızlı ekle',
     placeholder: 'Örneğin: yarın 9’da dişçi',
     openEditor: 'Ayrıntılı düzenle',
-    understood: 'Anlaşılanlar',
+    understood: 'Algılanan bilgiler',
     remove: (chip) => `Kaldır: ${chip}`,
     until: (day) => `Bitiş: ${day}`,
   },

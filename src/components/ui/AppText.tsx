@@ -16,7 +16,13 @@ interface Props extends TextProps {
 }
 
 /** Headings are large already; doubled, they would break inside words. */
-const SCALE_LIMITS: Partial<Record<TextVariant, number>> = { display: 1, title: 1.2, heading: 1.5 };
+export const SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  title: 1.2,
+  heading: 1.5,
+  subheading: 1.5,
+  titleField: 1.5,
+};
 
 export function AppText({
   variant = 'body',

@@ -23,26 +23,27 @@ export function Banner({ message, icon = Info, action, testID }: Props): ReactNo
   useEffect(() => announce(message), [message]);
   return (
     <View role="alert" aria-live="polite" style={styles.banner} testID={testID}>
-      <Icon icon={icon} tone="olive" />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.warning}>
+        <Icon icon={icon} tone="olive" />
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && <Button kind="link" {...action} style={styles.action} />}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isCramped }) => ({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    ...(!isCramped && { flexDirection: 'row', alignItems: 'center', gap: space.sm }),
     paddingHorizontal: space.md,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.olive,
     backgroundColor: colors.card,
   },
-  message: { flex: 1, paddingVertical: space.md },
-  action: { maxWidth: '35%' },
+  warning: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  message: { flex: 1, paddingVertical: isCramped ? space.sm : space.md },
+  action: isCramped ? { alignSelf: 'flex-end' } : { maxWidth: '35%' },
 }));

@@ -16,6 +16,9 @@ import { useLayout } from './layout';
 import { Overlay } from './Overlay';
 import { Touchable } from './Touchable';
 
+/** A longer question, set large, would push its answers out of sight. */
+const HEADING_LENGTH = 60;
+
 const cancel = (): void => closeDialog();
 
 function Option({
@@ -61,7 +64,11 @@ export function DialogHost(): ReactNode {
     <Overlay label={dialog.title} onDismiss={cancel} testID="dialog">
       <ScrollView contentContainerStyle={[layout.column, styles.content]}>
         <View style={styles.question}>
-          <AppText variant="heading" role="heading" aria-level={2}>
+          <AppText
+            variant={dialog.title.length > HEADING_LENGTH ? 'strong' : 'heading'}
+            role="heading"
+            aria-level={2}
+          >
             {dialog.title}
           </AppText>
           {dialog.message ? <AppText tone="textSecond">{dialog.message}</AppText> : null}
@@ -72,16 +79,22 @@ export function DialogHost(): ReactNode {
           ))}
         </View>
       </ScrollView>
-      <Button kind="link" label={dialog.cancelLabel ?? t.cancel} onPress={cancel} testID="dialog-cancel" />
+      <Button
+        kind="link"
+        label={dialog.cancelLabel ?? t.cancel}
+        onPress={cancel}
+        style={layout.column}
+        testID="dialog-cancel"
+      />
     </Overlay>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isCramped }) => ({
   content: { gap: space.sm, paddingVertical: space.sm },
   question: { gap: space.xs, marginBottom: space.sm },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flexGrow: 1, flexBasis: '45%', gap: space.sm, paddingHorizontal: space.sm },
+  half: { flexGrow: 1, flexBasis: isCramped ? '100%' : '45%', gap: space.sm, paddingHorizontal: space.sm },
   option: {
     flexBasis: '100%',
     flexDirection: 'row',
@@ -92,5 +105,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.chip,
   },
-  label: { flex: 1, paddingVertical: space.sm },
+  label: { flex: 1, minWidth: 0, paddingVertical: space.sm },
 }));

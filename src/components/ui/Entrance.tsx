@@ -1,11 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, Easing, Platform, type ViewProps } from 'react-native';
+import { type ComponentPropsWithRef, type ReactNode, useEffect, useState } from 'react';
+import { Animated, Easing, Platform, type View } from 'react-native';
 
 import { useTheme } from '@/theme/theme';
 import { motion, space } from '@/theme/tokens';
 
 /** Rises a little into place. */
-export function Entrance({ style, ...rest }: ViewProps): ReactNode {
+export function Entrance({ style, ...rest }: ComponentPropsWithRef<typeof View>): ReactNode {
   const { reducesMotion } = useTheme();
   const [offset] = useState(() => new Animated.Value(reducesMotion ? 0 : space.xl));
   useEffect(() => {

@@ -22,7 +22,12 @@ export function NoticeBar(): ReactNode {
     <View role="status" aria-live="polite">
       {notice && (
         <View style={styles.bar} testID="undo-bar">
-          <AppText variant="label" tone="textSecond" numberOfLines={3} style={styles.message}>
+          <AppText
+            variant="label"
+            tone="textSecond"
+            numberOfLines={notice.undo ? 3 : undefined}
+            style={styles.message}
+          >
             {notice.message}
           </AppText>
           {notice.undo && (
@@ -41,11 +46,9 @@ export function NoticeBar(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isCramped }) => ({
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+    ...(!isCramped && { flexDirection: 'row', alignItems: 'center', gap: space.md }),
     minHeight: size.target,
     marginTop: space.sm,
     paddingHorizontal: space.md,
@@ -55,6 +58,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow,
   },
-  undo: { maxWidth: '50%' },
-  message: { flex: 1, minWidth: 0, marginVertical: space.sm },
+  undo: isCramped ? { alignSelf: 'flex-end', marginTop: -space.sm } : { maxWidth: '50%' },
+  message: { ...(!isCramped && { flex: 1, minWidth: 0 }), marginVertical: space.sm },
 }));

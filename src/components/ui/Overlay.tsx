@@ -7,6 +7,7 @@ import { themedStyles } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 
 import { Entrance } from './Entrance';
+import { takeFocus } from './focus';
 
 interface Props {
   label: string;
@@ -31,6 +32,7 @@ export function Overlay({ label, onDismiss, children, style, testID }: Props): R
         style={StyleSheet.absoluteFill}
       />
       <Entrance
+        ref={takeFocus}
         role="dialog"
         aria-modal
         aria-label={label}

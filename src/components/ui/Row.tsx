@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { themedStyles, useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 
 import { AppText, type Tone } from './AppText';
@@ -37,11 +38,13 @@ export function Row(props: Props): ReactNode {
     leading,
     trailing,
   } = props;
+  const styles = useStyles();
+  const { isCramped } = useTheme();
   return (
     <View style={styles.row} testID={props.testID}>
       {leading}
       <Touchable feedback="dim" onPress={props.onPress} style={styles.main}>
-        {icon && <Icon icon={icon} tone={faded ? 'textThird' : 'blue'} />}
+        {icon && !isCramped && <Icon icon={icon} tone={faded ? 'textThird' : 'blue'} />}
         <View style={styles.body}>
           <View style={styles.texts}>
             <AppText tone={faded ? 'textThird' : 'text'}>{title}</AppText>
@@ -58,16 +61,25 @@ export function Row(props: Props): ReactNode {
           ) : null}
         </View>
       </Touchable>
-      {trailing}
+      {trailing && <View style={styles.controls}>{trailing}</View>}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+const useStyles = themedStyles(({ isCramped }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  // When cramped, wide controls drop beneath the texts.
+  main: {
+    flexGrow: 1,
+    flexBasis: isCramped ? '80%' : 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  controls: { flexDirection: 'row', alignItems: 'center' },
   // A wide amount drops beneath the texts, and never breaks inside the number.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  texts: { flexGrow: 1, flexBasis: '50%' },
+  texts: { flexGrow: 1, flexBasis: isCramped ? '100%' : '50%' },
   value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
-});
+}));

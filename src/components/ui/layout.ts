@@ -3,6 +3,7 @@ import { size, space } from '@/theme/tokens';
 
 export const useLayout = themedStyles(({ gutter }) => ({
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   /** The centred column that all content keeps to. */
   column: { width: '100%', maxWidth: size.content, alignSelf: 'center', paddingHorizontal: gutter },
   stack: { gap: space.md },

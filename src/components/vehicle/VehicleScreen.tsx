@@ -7,6 +7,7 @@ import { useRouteRecord } from '@/components/hooks/useRouteRecord';
 import { Button } from '@/components/ui/Button';
 import { section } from '@/components/ui/CardList';
 import { glyphs } from '@/components/ui/glyphs';
+import { useLayout } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Row } from '@/components/ui/Row';
 import { maintenanceEditor, vehicleEditor } from '@/data/modules/vehicle/links';
@@ -65,6 +66,7 @@ function MaintenanceRow({ record }: { record: Maintenance }): ReactNode {
 }
 
 function ServiceBook({ vehicle: { id, name, plate, odometerKm } }: { vehicle: Vehicle }): ReactNode {
+  const layout = useLayout();
   const t = useTexts(vehicleMessages);
   const { today, locale } = useModuleContext();
   const services = useStore(({ vehicles, maintenance }) => comingServices(vehicles, maintenance).get(id));
@@ -82,6 +84,7 @@ function ServiceBook({ vehicle: { id, name, plate, odometerKm } }: { vehicle: Ve
           icon={Pencil}
           label={t.editVehicle}
           onPress={() => router.push(vehicleEditor(id))}
+          style={layout.shrink}
           testID="edit"
         />
       }

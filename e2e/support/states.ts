@@ -1,0 +1,115 @@
+import type { Page } from '@playwright/test';
+
+import { sampleRoutes } from '../../test/sampleRoutes';
+import { chooseBackup, loseStoredNotes, pick, sampleBackup, save } from './app';
+import { leaveFor, turnLockOn } from './lock';
+
+/** Stops at a named state, so that it can be checked. */
+type Check = (state: string) => Promise<void>;
+
+const linkTo = (wanted: string) => sampleRoutes().find(({ route }) => route === wanted).link;
+
+export async function visitRoutes(page: Page, check: Check) {
+  for (const { route, link } of sampleRoutes()) {
+    await page.goto(link);
+    await page.getByRole('button').first().waitFor();
+    await check(route);
+  }
+}
+
+export async function visitRinging(page: Page, check: Check) {
+  await page.goto('/reminders/edit?kind=alarm&day=2027-01-06');
+  await page
+    .getByTestId('field-title')
+    .fill('Ekmeği fırından çıkar, soğumaya bırak ve fırını kapat. '.repeat(2));
+  await pick(page, 'time', '10:30');
+  await save(page);
+  await page.clock.runFor(1500);
+  await page.clock.fastForward('30:00');
+  await page.getByTestId('alarm-ringing').waitFor();
+  await check('ringing');
+  await page.getByTestId('alarm-dismiss').click();
+}
+
+/** Goes through what no route shows at rest. The sample backup must be in place. */
+export async function visitStates(page: Page, check: Check) {
+  const control = (id: string) => page.getByTestId(id).filter({ visible: true }).first();
+  const press = (id: string) => control(id).click();
+  const reach = async (state: string, id: string) => {
+    await control(id).waitFor();
+    await check(state);
+  };
+  const openRows = async () => {
+    const closed = page.getByTestId('editor').locator('[aria-expanded=false]');
+    while ((await closed.count()) > 0) await closed.first().click();
+  };
+
+  await page.goto('/');
+  await press('dashboard-add');
+  await reach('type chooser', 'dialog');
+  await press('dialog-cancel');
+  await press('agenda-more');
+  await reach('row menu', 'dialog');
+  await press('dialog-cancel');
+  await press('agenda-tick');
+  await reach('undo bar', 'undo');
+  await control('quick-add-input').fill('her pazartesi ve çarşamba 19:00 yüzme');
+  await reach('quick add', 'quick-add-save');
+
+  await page.goto(linkTo('/reminders/edit'));
+  await control('editor').waitFor();
+  await openRows();
+  await check('open rows');
+  await press('editor-delete');
+  await reach('delete scope', 'dialog');
+  await press('dialog-cancel');
+  await control('field-title').fill('');
+  await press('repeat-monthly');
+  await press('editor-save');
+  await reach('title error', 'editor');
+  await press('editor-close');
+  await reach('discard question', 'dialog');
+  await press('dialog-confirm');
+
+  await page.goto('/finance');
+  await press('finance-transactions');
+  await reach('transactions', 'transaction-row');
+  await press('finance-debts');
+  await reach('debts', 'debt-row');
+  await press('add');
+  await press('editor-save');
+  await openRows();
+  await check('debt errors');
+
+  await page.goto('/search');
+  await control('search-input').fill('e');
+  await reach('search results', 'search-result');
+
+  await chooseBackup(page, '{}');
+  await reach('refused backup', 'restore-refused');
+  await chooseBackup(page, sampleBackup);
+  await reach('restore preview', 'restore-preview');
+
+  await visitRinging(page, check);
+
+  await page.goto(linkTo('/notes/note'));
+  await control('note-title').waitFor();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await control('note-title').fill('Bavul');
+  await reach('storage banner', 'storage-banner');
+
+  page.once('dialog', (unsaved) => unsaved.accept());
+  const sensor = await turnLockOn(page);
+  await sensor.accepts(false);
+  await leaveFor(page, 61);
+  await reach('lock', 'lock-unlock');
+
+  await sensor.accepts(true);
+  await loseStoredNotes(page);
+  await press('recovery-open');
+  await reach('recovery', 'recovery-damaged');
+}

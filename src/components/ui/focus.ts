@@ -1,0 +1,10 @@
+import type { RefCallback } from 'react';
+import type { View, ViewProps } from 'react-native';
+
+// A phone's screen reader moves its own focus when a layer is hidden from it. A browser needs telling.
+
+/** The ref of a layer that takes the keyboard's focus when it opens. */
+export const takeFocus: RefCallback<View> | undefined = undefined;
+
+/** Gives the focus back when a layer is uncovered. The result is the layer's `onFocus`. */
+export const useFocusReturn: (covered: boolean) => ViewProps['onFocus'] = () => undefined;
