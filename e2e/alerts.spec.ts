@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, pick, save, test } from './support/app';
+import { axeFaults } from './support/layout';
 import { expectSummary, rowOf, startWithReminders } from './support/reminders';
 
 const DENIED = "Notifications are off — reminders won't alert you";
@@ -47,11 +47,6 @@ async function create(page: Page, kind: string, title: string, time: string) {
   await page.getByRole('radio', { name: 'Today' }).click();
   await pick(page, 'time', time);
   await save(page);
-}
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 test.describe('with notifications allowed', () => {
@@ -110,12 +105,12 @@ test.describe('with notifications allowed', () => {
     await expect(page.getByTestId('alerts-scheduled')).toContainText(
       '60 notificationsScheduled up to: Sat 6 Mar, 18:00',
     );
-    await expectAccessible(page);
+    expect(await axeFaults(page)).toEqual([]);
     await page.getByTestId('test-alarm').click();
     await expect(page.getByText('The test alarm is set')).toBeVisible();
     await page.clock.fastForward(11_000);
     await expect(page.getByTestId('alarm-ringing')).toContainText('Test alarm');
-    await expectAccessible(page);
+    expect(await axeFaults(page)).toEqual([]);
   });
 
   test('the master switch silences alarms, and the dashboard says so', async ({ page }) => {

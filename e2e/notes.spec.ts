@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { note } from '../test/notes';
 import { backupOf, expect, restore, save, test } from './support/app';
+import { axeFaults } from './support/layout';
 import { leaveFor, turnLockOn } from './support/lock';
 
 const row = (page: Page, text: string) => page.getByTestId('note-row').filter({ hasText: text });
@@ -254,14 +254,10 @@ test('a link to a note in the trash offers to restore it', async ({ page }) => {
 });
 
 test('the list and the editor have no serious accessibility faults', async ({ page }) => {
-  const faults = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    );
   await listOf(page, [note('Packing', { body: 'Soon\n- [x] Passport\n- [ ] Charger' })]);
   await expect(row(page, 'Packing')).toBeVisible();
-  expect(await faults()).toEqual([]);
+  expect(await axeFaults(page)).toEqual([]);
   await row(page, 'Packing').click();
   await expect(page.getByTestId('note-item')).toHaveCount(2);
-  expect(await faults()).toEqual([]);
+  expect(await axeFaults(page)).toEqual([]);
 });

@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, save, test } from './support/app';
+import { axeFaults } from './support/layout';
 
 const input = (page: Page) => page.getByTestId('quick-add-input');
 const chip = (page: Page, kind: string) => page.getByTestId(`quick-add-chip-${kind}`);
@@ -107,8 +107,7 @@ test.describe('in Turkish, on a small phone', () => {
     for (const kind of ['kind', 'date', 'time', 'repeat', 'end']) {
       await expect(chip(page, kind)).toBeInViewport();
     }
-    const { violations } = await new AxeBuilder({ page }).include('[data-testid="quick-add"]').analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+    expect(await axeFaults(page)).toEqual([]);
     await input(page).press('Enter');
     await expect(page.getByTestId('undo-bar')).toContainText('servis · Yarın');
   });

@@ -59,6 +59,15 @@ function listFaults() {
     const allowance = element.matches('button') && element.textContent === '' ? 13 : 1;
     return inner.left < outer.left - allowance || inner.right > outer.right + allowance;
   };
+  const hidesPlaceholder = (input) => {
+    const pen = new OffscreenCanvas(1, 1).getContext('2d');
+    const { font, paddingLeft, paddingRight } = getComputedStyle(input);
+    pen.font = font;
+    return (
+      pen.measureText(input.placeholder).width >
+      input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight) + 1
+    );
+  };
   const brokenWordsOf = (node) =>
     [...node.data.matchAll(/[\p{L}\d]+/gu)].filter(({ 0: word, index }) => {
       const range = new Range();
@@ -73,6 +82,9 @@ function listFaults() {
     ...[...texts, ...shown.filter((element) => element.matches(controls))]
       .filter((element) => !element.matches('span') && spills(element))
       .map((element) => `spilling "${nameOf(element)}"`),
+    ...shown
+      .filter((element) => element.matches('input:placeholder-shown') && hidesPlaceholder(element))
+      .map((input) => `cut placeholder "${nameOf(input)}"`),
     ...texts.filter(isCut).map((element) => `cut text "${nameOf(element)}"`),
     ...texts
       .flatMap(textNodesOf)

@@ -7,7 +7,7 @@ import { Input } from '@/components/form/TextField';
 import { useTexts } from '@/components/hooks/context';
 import { IconButton } from '@/components/ui/Button';
 import { commonMessages } from '@/lib/i18n/common';
-import { themedStyles } from '@/theme/theme';
+import { themedStyles, useTheme } from '@/theme/theme';
 import { radius, space } from '@/theme/tokens';
 
 import { checklistMessages } from './messages';
@@ -28,6 +28,7 @@ interface Props {
 /** For item after item: adding one keeps the keyboard open and returns to the first input. */
 export function EntryField({ text, quantity, onAdd }: Props): ReactNode {
   const styles = useStyles();
+  const { isCramped } = useTheme();
   const t = useTexts(checklistMessages);
   const common = useTexts(commonMessages);
   const textInput = useRef<TextInput>(null);
@@ -44,7 +45,7 @@ export function EntryField({ text, quantity, onAdd }: Props): ReactNode {
           {...staysOpen}
           ref={textInput}
           aria-label={t.addItem}
-          placeholder={t.addItem}
+          placeholder={isCramped ? common.add : t.addItem}
           value={text.value ?? ''}
           onChangeText={text.onChange}
           style={styles.text}
@@ -67,7 +68,7 @@ export function EntryField({ text, quantity, onAdd }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, isCramped }) => ({
   well: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,5 +79,10 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   text: { flex: 5, paddingLeft: space.md, borderRadius: radius.field },
-  quantity: { flex: 2, paddingLeft: space.sm, borderLeftWidth: 1, borderLeftColor: colors.hairline },
+  quantity: {
+    flex: isCramped ? 4 : 2,
+    paddingLeft: space.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.hairline,
+  },
 }));

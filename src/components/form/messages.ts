@@ -1,4 +1,8 @@
 import { defineMessages } from '@/lib/i18n/messages';
+import { shorten } from '@/lib/text/cut';
+
+/** A whole title could push the question's answers out of sight. */
+const NAME_LENGTH = 48;
 
 export const formMessages = defineMessages({
   en: {
@@ -8,7 +12,7 @@ export const formMessages = defineMessages({
     checkFields: 'Not saved yet.',
     gone: 'This item no longer exists',
     goneHint: 'It may have been deleted, or replaced by a restore.',
-    deleteTitle: (name: string) => `Delete “${name}”?`,
+    deleteTitle: (name: string) => `Delete “${shorten(name, NAME_LENGTH)}”?`,
     nextWeek: 'In a week',
     noTime: 'No time',
     choose: 'Choose',
@@ -33,7 +37,7 @@ export const formMessages = defineMessages({
     checkFields: 'Henüz kaydedilmedi.',
     gone: 'Bu kayıt artık yok',
     goneHint: 'Silinmiş ya da bir yedek geri yüklenirken kaldırılmış olabilir.',
-    deleteTitle: (name) => `“${name}” silinsin mi?`,
+    deleteTitle: (name) => `“${shorten(name, NAME_LENGTH)}” silinsin mi?`,
     nextWeek: 'Bir hafta sonra',
     noTime: 'Saatsiz',
     choose: 'Seç',

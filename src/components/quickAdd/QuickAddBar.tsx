@@ -19,7 +19,7 @@ import {
   useQuickAddLine,
 } from '@/data/modules/reminders/quickAdd';
 import { commonMessages } from '@/lib/i18n/common';
-import { themedStyles } from '@/theme/theme';
+import { themedStyles, useTheme } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 
 import { quickAddMessages } from './messages';
@@ -27,6 +27,7 @@ import { UnderstoodChips } from './UnderstoodChips';
 
 export function QuickAddBar(): ReactNode {
   const styles = useStyles();
+  const { isCramped } = useTheme();
   const t = useTexts(quickAddMessages);
   const common = useTexts(commonMessages);
   const line = useQuickAddLine();
@@ -63,7 +64,7 @@ export function QuickAddBar(): ReactNode {
         <Input
           ref={input}
           aria-label={t.label}
-          placeholder={t.placeholder}
+          placeholder={isCramped ? t.label : t.placeholder}
           value={line.text}
           onChangeText={typeLine}
           onSubmitEditing={hasText ? save : () => input.current?.blur()}
