@@ -59,7 +59,7 @@ export const size = {
   /** Below this width, gutters narrow so that text keeps its room and seven days fit a thumb each. */
   narrowScreen: 375,
   /** Below this width, divided by the text scale, a long word no longer fits beside anything. */
-  crampedScreen: 270,
+  crampedScreen: 310,
 } as const;
 
 export const motion = { pressedScale: 0.96, pressedOpacity: 0.6, entranceMs: 200 } as const;

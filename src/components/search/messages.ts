@@ -3,7 +3,7 @@ import { defineMessages } from '@/lib/i18n/messages';
 export const searchMessages = defineMessages({
   en: {
     title: 'Search',
-    placeholder: 'Search everything',
+    placeholder: 'Search all',
     startTitle: 'Find anything',
     startHint: 'Type a word from a note, a reminder or anything else you keep here.',
     noneTitle: 'Nothing found',
