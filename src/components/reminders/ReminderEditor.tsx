@@ -9,11 +9,10 @@ import { useTexts, useToday } from '@/components/hooks/context';
 import { ask, confirm, type DialogOption } from '@/components/ui/dialogs';
 import { addReminder, deleteReminder, editReminder } from '@/data/modules/reminders/actions';
 import { NEW_REMINDER_DRAFT } from '@/data/modules/reminders/create';
-import { deleteScopes, draftAt, editScopes, type Scope } from '@/data/modules/reminders/draft';
+import { deleteScopes, draftAt, editProblems, editScopes, type Scope } from '@/data/modules/reminders/draft';
 import { draftSchema, type ReminderDraft } from '@/data/modules/reminders/schema';
 import { nextFullHour } from '@/data/modules/reminders/timing';
-import { earlierDay, isDay } from '@/lib/dates/days';
-import { plannedDay } from '@/lib/dates/wallClock';
+import { isDay } from '@/lib/dates/days';
 import { commonMessages } from '@/lib/i18n/common';
 import { problemsOf } from '@/lib/validation/check';
 
@@ -24,9 +23,7 @@ import { type Target, useRouteOccurrence } from './useRouteOccurrence';
 
 type Params = Partial<Record<'id' | 'day' | 'kind' | 'sourceModule' | 'sourceId', string>>;
 
-type Problems = ReturnType<typeof problemsOf>;
-
-const check = (draft: ReminderDraft): Problems => problemsOf(draftSchema, draft);
+const check = (draft: ReminderDraft): ReturnType<typeof problemsOf> => problemsOf(draftSchema, draft);
 
 function NewReminder({ day = '', kind, sourceModule, sourceId }: Params): ReactNode {
   const t = useTexts(reminderMessages);
@@ -56,12 +53,13 @@ function SavedReminder({ reminder, occurrence }: Target): ReactNode {
   const t = useTexts(reminderMessages);
   const { deleteTitle } = useTexts(formMessages);
   const common = useTexts(commonMessages);
-  const { day, dueDay } = occurrence;
+  const { day } = occurrence;
   const before = draftAt(reminder, occurrence);
-  // An occurrence that was moved past the series' end can still be edited where it is.
-  const checkInPlace = (draft: ReminderDraft): Problems =>
-    check(plannedDay(draft.startAt) === dueDay ? { ...draft, startAt: earlierDay(day, dueDay) } : draft);
-  const form = useForm({ key: `reminders:${reminder.id}@${day}`, initial: before, check: checkInPlace });
+  const form = useForm({
+    key: `reminders:${reminder.id}@${day}`,
+    initial: before,
+    check: (after) => editProblems({ reminder, day, before, after }),
+  });
   const optionsFor = (scopes: Scope[], warns?: boolean): DialogOption<Scope>[] =>
     scopes.map((value) => ({ value, label: t.scopes[value], warns, testID: `scope-${value}` }));
 
