@@ -23,17 +23,10 @@
       #root {
         display: flex;
       }
-      #fonts {
-        opacity: 0;
-        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
-      }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript. Bu uygulama için JavaScript gerekir.</noscript>
-    <div id="root">
-      <!-- Unseen text makes the browser load its fonts while the scripts are still being parsed. -->
-      <p id="fonts" aria-hidden="true">Aa <b>Aa</b></p>
-    </div>
+    <div id="root"></div>
   </body>
 </html>

@@ -4,7 +4,6 @@ const fs = require('node:fs');
 const { routes } = require('./routes');
 
 const SCRIPTS = '/_expo/static/js/web';
-
 const PARTS = 4;
 
 /** A browser parses each script on a thread of its own. Metro's `__d(` begins a module, so it is safe to cut there. */
