@@ -20,7 +20,7 @@ const UNUSED_PARTS = [
 const isUnused = (importer, request) =>
   UNUSED_PARTS.some((part) => part.request.test(request) && part.from.test(importer));
 
-const SVG_ELEMENTS = require.resolve('./src/components/ui/svgElements.web.ts');
+const SVG_ELEMENTS = require.resolve('./src/components/ui/svgElements.web.tsx');
 
 config.resolver.resolveRequest = (context, request, platform) => {
   const importer = context.originModulePath;

@@ -1,5 +1,11 @@
+import type { ComponentProps, ReactNode } from 'react';
+
 // In a browser, Metro gives these to the icons in place of react-native-svg, which is slow to start and to draw.
-export const Svg = 'svg';
+
+export function Svg({ testID, ...rest }: ComponentProps<'svg'> & { testID?: string }): ReactNode {
+  return <svg data-testid={testID} {...rest} />;
+}
+
 export const Circle = 'circle';
 export const Ellipse = 'ellipse';
 export const G = 'g';
