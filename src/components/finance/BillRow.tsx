@@ -57,7 +57,6 @@ export function BillRow({ line, onPay }: Props): ReactNode {
   const { plan, day, outcome } = line.occurrence;
   const isOverdue = !outcome && day < today;
   const paidDay = outcome && !outcome.skipped ? localDay(new Date(outcome.doneAt)) : undefined;
-  const { repeat } = line.bill;
   return (
     <View style={styles.line} testID="bill-row">
       <View style={styles.texts}>
@@ -68,7 +67,7 @@ export function BillRow({ line, onPay }: Props): ReactNode {
             day !== paidDay && formatRelativeDay(day, today, locale),
             paidDay && t.paidOn(formatRelativeDay(paidDay, today, locale)),
             outcome?.skipped && agenda.skipped,
-            !outcome && repeat && plan.repeat && describeRepeat(repeat, plan.start, locale),
+            !outcome && plan.repeat && describeRepeat(plan.repeat, plan.start, locale),
           )}
           captionTone={isOverdue ? 'olive' : undefined}
           faded={outcome !== undefined}

@@ -49,5 +49,6 @@ export const financeModule = defineModule({
     const bill = ledger.bills.find(({ id }) => id === plan.sourceId);
     return bill ? settleBill(ledger, bill, day, outcome) : {};
   },
+  // Wrapped, so that its file loads on the first search and not at launch.
   searchEntries: (ledger, context) => financeEntries(ledger, context),
 });

@@ -7,12 +7,11 @@ import { memoEach } from '@/lib/memo';
 import type { BillState } from './billPlans';
 import { isSettled } from './debts';
 import type { Ledger } from './ledger';
-import type { Bill, Debt, Transaction } from './schema';
+import type { Debt, Transaction } from './schema';
 
 /** One date of one bill. */
 export interface BillLine {
   id: string;
-  bill: Bill;
   occurrence: Occurrence;
   /** Paid a moment ago, and held in its place among the unpaid. */
   isHeld?: boolean;
@@ -30,14 +29,14 @@ export function billLines(
 ): Record<'unpaid' | 'paid', BillLine[]> {
   const unpaid: BillLine[] = [];
   const paid: BillLine[] = [];
-  for (const { id, bill, plan, next, last } of states) {
+  for (const { id, plan, next, last } of states) {
     const heldDay = held.get(id);
     if (heldDay && plan.outcomes.has(heldDay)) {
-      unpaid.push({ id, bill, occurrence: occurrenceOn(plan, heldDay), isHeld: true });
+      unpaid.push({ id, occurrence: occurrenceOn(plan, heldDay), isHeld: true });
       continue;
     }
-    if (next) unpaid.push({ id, bill, occurrence: next });
-    if (last) paid.push({ id: `${id}:last`, bill, occurrence: last });
+    if (next) unpaid.push({ id, occurrence: next });
+    if (last) paid.push({ id: `${id}:last`, occurrence: last });
   }
   return { unpaid: byDay(unpaid), paid: byDay(paid).reverse() };
 }

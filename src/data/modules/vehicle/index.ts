@@ -55,6 +55,7 @@ export const vehicleModule = defineModule({
     return { figure: String(due.length), caption: servicesDue[locale.language](due.length) };
   },
   plans: servicePlans,
+  // Wrapped, so that its file loads on the first tick and not at launch.
   settle: (garage, occurrence, outcome) => settleService(garage, occurrence, outcome),
   searchEntries({ vehicles, maintenance }) {
     const names = new Map(vehicles.map(({ id, name }) => [id, name]));
